@@ -1,0 +1,33 @@
+// Hermes has no Intl.PluralRules, which i18next needs to choose a plural form.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { isolateLeftToRight } from './direction-marks';
+import { en } from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export const resources = { en };
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources,
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+// `{{address, ltr}}` in a translation.
+i18n.services.formatter?.add('ltr', (value: string, language = 'en') =>
+  isolateLeftToRight(value, language),
+);
