@@ -50,6 +50,8 @@ export type Confirmation = {
 export type Services = {
   apiUrl: string;
   fetch: typeof fetch;
+  /** A GET that bypasses the connection pool, whose sockets may predate the current tunnel. */
+  fetchOnNewConnection(url: string, signal: AbortSignal): Promise<Response>;
   openWebSocket(url: string): WebSocket;
   vpn: VpnService;
   billing: BillingService;

@@ -1,0 +1,34 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { applyOpacity, colors, durationsMs } from '../ui/theme';
+
+const SCRIM_COLORS = [
+  applyOpacity(colors.background, 'glow'),
+  applyOpacity(colors.background, 'none'),
+  applyOpacity(colors.background, 'none'),
+  applyOpacity(colors.background, 'veil'),
+] as const;
+
+/** Fills its parent with artwork, cross-fades when `source` changes, and dims it behind text. */
+export function Backdrop({ source }: { source: number }) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Image
+        accessibilityLabel=""
+        source={source}
+        contentPosition={{ top: '25%', left: '50%' }}
+        transition={isMotionReduced ? 0 : durationsMs.crossFade}
+        style={StyleSheet.absoluteFill}
+      />
+      <LinearGradient
+        colors={SCRIM_COLORS}
+        locations={[0, 0.16, 0.5, 0.9]}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
