@@ -1,3 +1,24 @@
+import signal
+from threading import Event
+
 import typer
 
-cli = typer.Typer(no_args_is_help=True)
+from duskway.gateway.agent import run_agent
+from duskway.gateway.render import render_configuration
+from duskway.gateway.settings import AgentSettings
+from duskway.logs import configure_logging
+from duskway.settings import load_settings
+
+cli = typer.Typer(no_args_is_help=True, help="Run and configure a VPN gateway.")
+cli.command("render")(render_configuration)
+
+
+@cli.command("agent")
+def start_agent() -> None:
+    """Keep the credential replica current, end revoked tunnels, and report load."""
+    configure_logging()
+    settings = load_settings(AgentSettings)
+    stop = Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda *_: stop.set())
+    run_agent(settings, stop)
