@@ -12,7 +12,7 @@ def upgrade() -> None:
     op.create_table("devices", sa.Column("id", sa.Uuid, primary_key=True))
     op.create_table(
         "credentials",
-        sa.Column("username", sa.Text, primary_key=True),
+        sa.Column("username", sa.Text(collation="C"), primary_key=True),
         sa.Column(
             "device_id",
             sa.Uuid,

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from duskway.database import Base
@@ -10,7 +10,8 @@ from duskway.database import Base
 class Credential(Base):
     __tablename__ = "credentials"
 
-    username: Mapped[str] = mapped_column(primary_key=True)
+    # Gateway snapshots page through this key in bytewise order.
+    username: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     device_id: Mapped[UUID] = mapped_column(
         ForeignKey("devices.id", ondelete="CASCADE"), index=True
     )

@@ -29,3 +29,8 @@ class Location(Base):
     token_hash: Mapped[bytes] = mapped_column(unique=True)
     load: Mapped[int] = mapped_column(SmallInteger, default=0)
     is_online: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def remote_id(self) -> str:
+        """The gateway's IKE identity, which is the name in its certificate."""
+        return self.hostname

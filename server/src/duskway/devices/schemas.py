@@ -1,0 +1,5 @@
+from duskway.schemas import ApiModel
+
+
+class DeviceRegistration(ApiModel):
+    token: str
