@@ -1,56 +1,57 @@
-import { ACCENT, BACKGROUND } from './palette';
+import { ACCENT } from './palette';
 import {
   type Box,
   clipGroup,
+  createCirclePath,
   createDocument,
   drawGlow,
   drawRect,
   fillPath,
-  type Paint,
+  strokePath,
   transformGroup,
 } from './primitives/svg';
 
 const VIEW_BOX: Box = [-50, -50, 100, 100];
-const SUN_PATH = 'M-28-1A28 28 0 0 1 28-1z';
-const HORIZON_PATH = 'M-36 2H36a1.5 1.5 0 0 1 0 3H-36a1.5 1.5 0 0 1 0-3z';
-const ROAD_PATH = 'M-4 8H4L25 34H-25z';
-const ROAD_SEGMENTS_PATH = 'M-30 8h60v4h-60zM-30 14.5h60v7h-60zM-30 24.5h60V34h-60z';
+const DISC_PATH = createCirclePath([0, 0], 50);
+const SUN_PATH = 'M-29 2A29 29 0 0 1 29 2z';
+const ROAD_PATH =
+  'M-4 2C-17 6-19 12-5 17.5C9 23-10 33-42 50H14C38 33 36 20 12 13.5C-2 9.8-4 6 5 2z';
 
-function drawMark(scale: number, sunPaint: Paint, horizonPaint: Paint, roadPaint: Paint): string {
-  return transformGroup(
-    { y: -2 * scale, scale },
-    fillPath(SUN_PATH, sunPaint),
-    fillPath(HORIZON_PATH, horizonPaint),
-    clipGroup(ROAD_SEGMENTS_PATH, fillPath(ROAD_PATH, roadPaint)),
-  );
+/** Keeps the disc inside the adaptive icon's safe zone, a circle of 66/108 of the canvas. */
+const ADAPTIVE_SCALE = 0.6;
+
+function drawLandscape(): string {
+  return [
+    drawRect([-50, -50, 100, 53], { vertical: ['#101A3E', '#2F2F6E', '#93497F'] }),
+    drawGlow([0, 2], 62, '#FF8A7A', 0.6, 1.35),
+    fillPath(SUN_PATH, { vertical: ['#FFEDB8', '#FFC27E', '#FF8F78'] }),
+    drawRect([-50, 2, 100, 48], { vertical: ['#172748', '#0D1828'] }),
+    drawGlow([0, 28], 52, ACCENT, 0.16, 2),
+    fillPath(ROAD_PATH, { vertical: ['#FFF1D6', '#96E9F3', ACCENT, '#2FB0D4'] }),
+  ].join('');
 }
 
 function drawColorMark(scale: number): string {
-  return drawMark(scale, { vertical: ['#FFE3A6', '#FFB077', '#F9768A'] }, '#F2F5F6', {
-    vertical: ['#C9F6FB', ACCENT, '#35B4D6'],
-  });
+  return transformGroup({ scale }, clipGroup(DISC_PATH, drawLandscape()));
 }
 
 function drawWhiteMark(scale: number): string {
-  return drawMark(scale, '#FFF', '#FFF', '#FFF');
+  return transformGroup(
+    { scale },
+    clipGroup(
+      DISC_PATH,
+      fillPath(SUN_PATH, '#FFF'),
+      fillPath(ROAD_PATH, '#FFF'),
+      strokePath('M-50 0H50', '#FFF', 5),
+      strokePath(DISC_PATH, '#FFF', 12),
+    ),
+  );
 }
 
-/** Keeps the mark inside the adaptive icon's safe zone, a circle of 66/108 of the canvas. */
-const ADAPTIVE_SCALE = 0.66;
-
 export const APP_MARKS: Record<string, Buffer> = {
-  icon: createDocument(
-    VIEW_BOX,
-    10.24,
-    drawRect(VIEW_BOX, { vertical: ['#0C1630', '#182A50', BACKGROUND] }),
-    drawRect([-50, -50, 100, 51.5], { vertical: ['#0C1630', '#232C60', '#6A4380'] }),
-    drawGlow([0, -6], 54, '#F9768A', 0.4, 1.25),
-    drawRect([-50, 1.5, 100, 48.5], { vertical: ['#14243E', BACKGROUND] }),
-    drawGlow([0, 22], 42, ACCENT, 0.16, 1.6),
-    drawColorMark(1),
-  ),
+  icon: createDocument(VIEW_BOX, 10.24, drawLandscape()),
   'adaptive-icon': createDocument(VIEW_BOX, 10.24, drawColorMark(ADAPTIVE_SCALE)),
-  'monochrome-icon': createDocument(VIEW_BOX, 10.24, drawWhiteMark(ADAPTIVE_SCALE)),
-  'notification-icon': createDocument(VIEW_BOX, 0.96, drawWhiteMark(1.2)),
-  'splash-icon': createDocument(VIEW_BOX, 10.24, drawColorMark(1.1)),
+  'monochrome-icon': createDocument(VIEW_BOX, 10.24, drawWhiteMark(0.48)),
+  'notification-icon': createDocument(VIEW_BOX, 0.96, drawWhiteMark(0.9)),
+  'splash-icon': createDocument(VIEW_BOX, 10.24, drawColorMark(0.9)),
 };

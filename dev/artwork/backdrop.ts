@@ -7,15 +7,27 @@ import { createDocument, drawRect } from './primitives/svg';
 import { renderReflection } from './reflection';
 import { HOME_LAYOUT, type Layout, type Scene, SCENE_HEIGHT, SCENE_WIDTH } from './scene';
 
-const SCALE = 3;
+const SCALE = 2.5;
 const MAX_FILE_BYTES = 120_000;
-const WEBP_QUALITIES = [95, 93, 91, 88, 85, 80];
+const WEBP_QUALITIES = [95, 92, 89, 86, 82, 78];
+
+/** Passes through navy, because warm reflections turn brown under a neutral gray. */
+const FADE_COLORS = [
+  '#0C1C4000',
+  '#0C1C4050',
+  '#0C1B388C',
+  '#0C192EB8',
+  '#0D1725D8',
+  '#0D151EEC',
+  '#0E141AF8',
+  BACKGROUND,
+  BACKGROUND,
+];
 
 function drawFade({ horizonY, fadeStartY, fadeEndY }: Layout): string {
-  const alphas = ['00', '38', '74', 'A6', 'CA', 'E3', 'F3', 'FC', 'FF'];
   return (
     drawRect([0, fadeStartY - horizonY, SCENE_WIDTH, fadeEndY - fadeStartY], {
-      vertical: alphas.map((alpha) => BACKGROUND + alpha),
+      vertical: FADE_COLORS,
     }) + drawRect([0, fadeEndY - horizonY, SCENE_WIDTH, SCENE_HEIGHT], BACKGROUND)
   );
 }

@@ -8,8 +8,13 @@ export interface RgbImage {
 
 const CHANNEL_COUNT = 3;
 const NOISE_SIZE = 256;
-const SAMPLE_COUNT = 8;
-const WATER_TRANSMITTANCE = [0.7, 0.77, 0.84];
+const SAMPLE_COUNT = 10;
+/** Red, green and blue response: midtones darken toward blue while highlights stay warm. */
+const CHANNEL_RESPONSES = [
+  { gain: 232, gamma: 1.35 },
+  { gain: 208, gamma: 1.25 },
+  { gain: 188, gamma: 1.05 },
+];
 
 const random = createRandom('water');
 const noiseGrid = Array.from({ length: NOISE_SIZE ** 2 }, () => random(-1, 1));
@@ -44,8 +49,8 @@ export function renderReflection(source: RgbImage, height: number, scale: number
       const drift = sampleNoise(waveX * 0.6 + 50, waveY * 1.1) * (1.6 + depth * 0.04);
       const sourceColumn = clampIndex(column + drift * scale, width);
       const altitude = depth * 0.82 + slope * (2 + depth * 0.11);
-      const blurLength = 3 + depth * 0.06;
-      WATER_TRANSMITTANCE.forEach((transmittance, channel) => {
+      const blurLength = 4 + depth * 0.09;
+      CHANNEL_RESPONSES.forEach(({ gain, gamma }, channel) => {
         // Averaging squared values keeps small lights bright as they stretch into streaks.
         let energy = 0;
         for (let sample = 0; sample < SAMPLE_COUNT; sample++) {
@@ -54,7 +59,7 @@ export function renderReflection(source: RgbImage, height: number, scale: number
           energy +=
             (source.pixels[(sourceRow * width + sourceColumn) * CHANNEL_COUNT + channel] ?? 0) ** 2;
         }
-        const reflected = Math.sqrt(energy / SAMPLE_COUNT) * transmittance;
+        const reflected = gain * (Math.sqrt(energy / SAMPLE_COUNT) / 255) ** gamma;
         pixels[(row * width + column) * CHANNEL_COUNT + channel] =
           reflected + (7 + 3 * channel) * (1 + slope * 0.5);
       });

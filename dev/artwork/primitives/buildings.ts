@@ -4,6 +4,7 @@ import { interpolate, type Random } from './random';
 import {
   type Box,
   clipGroup,
+  createArchPath,
   drawCircle,
   drawGlow,
   drawRect,
@@ -12,6 +13,7 @@ import {
   type Paint,
   type Point,
   strokePath,
+  transformGroup,
 } from './svg';
 
 export function drawLight(center: Point, radius = 0.9, glowColor = LAMP_GLOW): string {
@@ -97,4 +99,36 @@ export function drawLattice(levels: Point[], color: string, lineWidth: number): 
     return `M${-x} ${y}H${x}L${-nextX} ${nextY}L${-x} ${y}L${nextX} ${nextY}L${x} ${y}`;
   });
   return strokePath(panels.join(''), color, lineWidth);
+}
+
+/** Draws `count` evenly spaced round-headed openings that span `bounds`. */
+export function drawArcade(
+  [x, y, width, height]: Box,
+  count: number,
+  paint: Paint,
+  opacity = 1,
+): string {
+  const pitch = width / count;
+  return drawSeries(count, (index) =>
+    fillPath(createArchPath([x + pitch * (index + 0.22), y, pitch * 0.56, height]), paint, opacity),
+  );
+}
+
+/** Draws a low arched bridge with a lamp above each pier. */
+export function drawArchBridge(
+  [x, y, width, height]: Box,
+  spanCount: number,
+  paint: Paint,
+): string {
+  const span = width / spanCount;
+  return drawSeries(spanCount, (index) => {
+    const arch = `M3 0A${span / 2 - 3} ${height - 4} 0 0 1 ${span - 3} 0`;
+    return transformGroup(
+      { x: x + index * span, y: y + height },
+      fillPath(`${arch}H${span + 0.3}V${-height}H0V0z`, paint),
+      strokePath(arch, WARM_LIGHT, 0.9, 0.85),
+      strokePath(`M0 ${-height}v-7M0 ${-height - 2}h${span}`, SILHOUETTE, 0.7),
+      drawLight([0, -height - 8], 1.2),
+    );
+  });
 }

@@ -49,6 +49,20 @@ interface PeakOptions {
   snowRatio: number;
 }
 
+/** Draws tapered shadow facets that descend from random points below `summit`. */
+function drawGullies(random: Random, [x, y]: Point, halfWidth: number): string {
+  return drawSeries(46, () => {
+    const depthRatio = random(0.08, 0.7);
+    const side = random(-1, 1);
+    const length = -y * random(0.14, 0.3);
+    const top: Point = [x + side * halfWidth * depthRatio * 0.85, y * (1 - depthRatio)];
+    const bottom: Point = [top[0] + side * length * 0.9, top[1] + length];
+    const shoulder: Point = [(top[0] + bottom[0]) / 2 + random(4, 11), top[1] + length * 0.5];
+    const facet = roughenLine(random, [top, bottom, shoulder, top], 0.16, 3);
+    return fillPath(createPolygonPath(facet), { vertical: ['#262C5C78', '#262C5C18'] });
+  });
+}
+
 export function drawPeak(
   random: Random,
   { summit, halfWidth, rockColors, snowRatio }: PeakOptions,
@@ -69,11 +83,11 @@ export function drawPeak(
   );
   const snowline = Array.from({ length: 25 }, (_, index): Point => [
     x + halfWidth * (index / 12 - 1),
-    y * (1 - snowRatio) + (index % 2 ? 1 : -1) * random(2, 14),
+    y * (1 - snowRatio) + (index % 2 ? 1 : -1) * random(0, 20),
   ]);
   const snow = createPolygonPath([
     [x - halfWidth, y - 20],
-    ...roughenLine(random, snowline, 0.2, 2),
+    ...roughenLine(random, snowline, 0.3, 3),
     [x + halfWidth, y - 20],
   ]);
   const crest = roughenLine(
@@ -92,6 +106,7 @@ export function drawPeak(
     clipGroup(
       outline,
       fillPath(snow, { vertical: ['#FFE4D6', '#D9AEBE'] }, 0.9),
+      drawGullies(random, summit, halfWidth),
       fillPath(shadow, { vertical: ['#1C2250A0', '#1C225070', '#1C225010'] }),
     )
   );
@@ -119,7 +134,7 @@ export function drawForest(random: Random, start: Point, end: Point, color: stri
   return drawSeries(Math.round((end[0] - start[0]) / spacing), (_, ratio) =>
     drawPine(
       random,
-      [interpolate(start[0], end[0], ratio) + random(-2, 2), 1],
+      [interpolate(start[0], end[0], ratio) + random(-2, 2), 4],
       interpolate(start[1], end[1], ratio) * random(0.6, 1.1),
       color,
     ),
@@ -132,7 +147,7 @@ export function drawTreeCrown(
   radius: number,
   color: string,
 ): string {
-  return drawSeries(70, () => {
+  return drawSeries(90, () => {
     const angle = random(0, 2 * Math.PI);
     const distance = radius * Math.sqrt(random());
     return drawCircle(
