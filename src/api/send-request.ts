@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+
+import { ApiError } from './api-error';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+const JsonSchema = v.pipe(v.string(), v.parseJson());
+const ErrorBodySchema = v.pipe(JsonSchema, v.object({ code: v.string() }));
+
+type Send = (signal: AbortSignal) => Promise<Response>;
+
+/** The timeout covers the body too, because a connection can stall after the headers. */
+async function readResponse(send: Send): Promise<{ response: Response; body: string }> {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await send(timeout.signal);
+    return { response, body: await response.text() };
+  } catch {
+    // The cause is dropped: its message can hold an address, which crash reports must not.
+    throw new ApiError(timeout.signal.aborted ? 'timeout' : 'unreachable');
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Resolves to a successful response that is JSON or 204. Rejects with ApiError otherwise. */
+export async function sendRequest(send: Send): Promise<Response> {
+  const { response, body } = await readResponse(send);
+  const { status, headers } = response;
+  if (status === 204) return new Response(null, { status, headers });
+  if (status < 300 && v.safeParse(JsonSchema, body).success) return { return new Response(body, { status, headers }); }
+
+  const errorBody = v.safeParse(ErrorBodySchema, body);
+  if (!errorBody.success) throw new ApiError('invalidResponse');
+  throw new ApiError('refused', { status, code: errorBody.output.code });
+}
+
+/** Returns the body of a client call. With `schema`, a body of another shape is an ApiError. */
+export async function getData<Data>(
+  call: Promise<{ data?: Data }>,
+  schema?: v.GenericSchema<Data>,
+): Promise<Data> {
+  const { data } = await call;
+  if (data === undefined || (schema && !v.is(schema, data))) throw new ApiError('invalidResponse');
+  return data;
+}

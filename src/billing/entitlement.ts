@@ -1,0 +1,32 @@
+import { queryOptions } from '@tanstack/react-query';
+import { millisecondsInDay } from 'date-fns/constants';
+import * as v from 'valibot';
+
+import type { Api } from '../api/api-client';
+import type { components } from '../api/schema.generated';
+import { getData } from '../api/send-request';
+
+export type Entitlement = components['schemas']['Entitlement'];
+
+export const EntitlementSchema: v.GenericSchema<Entitlement> = v.object({
+  active: v.boolean(),
+  productId: v.nullable(v.string()),
+  expiresAt: v.nullable(v.string()),
+  checkedAt: v.string(),
+});
+
+const CACHE_LIFETIME_MS = 7 * millisecondsInDay;
+
+export function getEntitlementQuery(api: Api) {
+  return queryOptions({
+    queryKey: ['entitlement'],
+    queryFn: () => getData(api.device.GET('/entitlement'), EntitlementSchema),
+    gcTime: Infinity,
+  });
+}
+
+/** `expiresAt` is ignored: a subscription renews at that time, and the server decides on grace. */
+export function hasActiveEntitlement(entitlement: Entitlement | undefined, now: number): boolean {
+  if (!entitlement?.active) return false;
+  return now - Date.parse(entitlement.checkedAt) <= CACHE_LIFETIME_MS;
+}

@@ -1,0 +1,84 @@
+import { focusManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { startBackgroundRefresh } from './background-refresh';
+import { EntitlementSchema, getEntitlementQuery } from './billing/entitlement';
+import { watchRoute } from './geoip/route-watcher';
+import { getLocationsQuery, LocationListSchema } from './locations/locations-query';
+import { DEFAULT_PREFERENCES } from './preferences/preferences';
+import type { Services } from './services';
+import { persistQueries } from './storage/query-cache';
+import { loadStores, type AppStores } from './stores';
+import { createConnectionActions, type ConnectionActions } from './vpn/connection-actions';
+import { startConnectionController, type ConnectionController } from './vpn/connection-controller';
+import { watchConnectionInputs } from './vpn/connection-inputs';
+import { createCredentialRenewer } from './vpn/credential';
+import { watchReminders } from './vpn/reminders';
+
+export type Runtime = AppStores & {
+  connection: ConnectionController;
+  connectionActions: ConnectionActions;
+  /**
+   * Removes the tunnel and its profile, calls `deleteServerData`, then erases what the device
+   * stores, except the language. If a step rejects, the identity is kept, so a retry is possible.
+   */
+  resetDevice(deleteServerData: () => Promise<unknown>): Promise<void>;
+  /** Stops timers and subscriptions. The tunnel is not affected. */
+  dispose(): void;
+};
+
+async function resetDevice(
+  stores: AppStores,
+  connection: ConnectionController,
+  deleteServerData: () => Promise<unknown>,
+): Promise<void> {
+  const { services, queryClient, preferences } = stores;
+  await services.vpn.uninstall();
+  await connection.synchronize();
+  await deleteServerData();
+  // First, because it withdraws consent: no refresh can register a device from here on.
+  preferences.setState({ ...DEFAULT_PREFERENCES, language: preferences.getState().language });
+  stores.identityStore.setState({ identity: null });
+  stores.credentialStore.setState({ credential: null });
+  queryClient.getMutationCache().clear();
+  queryClient
+    .getQueryCache()
+    .findAll()
+    .forEach((query) => query.reset());
+}
+
+/** Resolves once the stored state is loaded. It never waits for the network. */
+export async function createRuntime(services: Services): Promise<Runtime> {
+  const stores = await loadStores(services);
+  const { api, queryClient, network } = stores;
+  const stopPersisting = await persistQueries(queryClient, [
+    { queryKey: getLocationsQuery(api).queryKey, schema: LocationListSchema },
+    { queryKey: getEntitlementQuery(api).queryKey, schema: EntitlementSchema },
+  ]);
+  const renewCredential = createCredentialRenewer(stores);
+  const connection = await startConnectionController(stores, renewCredential);
+  const appStateSubscription = AppState.addEventListener('change', (appState) =>
+    focusManager.setFocused(appState === 'active'),
+  );
+
+  const cleanups = [
+    stopPersisting,
+    connection.dispose,
+    () => appStateSubscription.remove(),
+    services.network.onChange((state) => network.setState(state)),
+    // Before the inputs are watched, so that a cached entitlement is already being refreshed.
+    ...startBackgroundRefresh(stores, connection, renewCredential),
+    ...watchConnectionInputs(stores, connection),
+    ...watchRoute(stores, connection),
+    ...watchReminders(stores, connection),
+    () => queryClient.clear(),
+  ];
+
+  return {
+    ...stores,
+    connection,
+    connectionActions: createConnectionActions(stores, connection),
+    resetDevice: (deleteServerData) => resetDevice(stores, connection, deleteServerData),
+    dispose: () => cleanups.forEach((cleanup) => cleanup()),
+  };
+}
