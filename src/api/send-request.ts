@@ -29,7 +29,9 @@ export async function sendRequest(send: Send): Promise<Response> {
   const { response, body } = await readResponse(send);
   const { status, headers } = response;
   if (status === 204) return new Response(null, { status, headers });
-  if (status < 300 && v.safeParse(JsonSchema, body).success) return { return new Response(body, { status, headers }); }
+  if (status < 300 && v.safeParse(JsonSchema, body).success) {
+    return new Response(body, { status, headers });
+  }
 
   const errorBody = v.safeParse(ErrorBodySchema, body);
   if (!errorBody.success) throw new ApiError('invalidResponse');

@@ -12,6 +12,7 @@ export const EntitlementSchema: v.GenericSchema<Entitlement> = v.object({
   active: v.boolean(),
   productId: v.nullable(v.string()),
   expiresAt: v.nullable(v.string()),
+  willRenew: v.boolean(),
   checkedAt: v.string(),
 });
 
