@@ -21,7 +21,7 @@ export const noAliases: Vignette = {
     drawGlow([0, 20], 34, ACCENT, 0.35, 4),
   ],
   drawSubject: () => [
-    strokePath('M-88-6Q-66 0-48-14M-82-20Q-66-16-50-25M-68 5Q-54 4-44-3', ACCENT, 1.4, 0.55),
+    strokePath('M-60-31L-41-34.5M-80-18L-39-25.5M-56-13L-38-16.5', ACCENT, 2, 0.85),
     drawGlow([2, -34], 58, ACCENT, 0.3),
     transformGroup(
       { x: 2, y: -34, rotation: -10 },

@@ -90,6 +90,11 @@ export function maskGroup(mask: string, ...children: string[]): string {
   return `<mask id="${id}">${mask}</mask><g mask="url(#${id})">${children.join('')}</g>`;
 }
 
+export function blurGroup(deviation: number, ...children: string[]): string {
+  const id = `blur-${deviation}`;
+  return `<filter id="${id}" x="-0.5" y="-0.5" width="2" height="2" color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="${deviation}"/></filter><g filter="url(#${id})">${children.join('')}</g>`;
+}
+
 export function createPolygonPath(points: Point[]): string {
   return `M${points.join(' ')}z`;
 }

@@ -11,7 +11,7 @@ import {
   strokePath,
   transformGroup,
 } from '../primitives/svg';
-import type { Scene } from '../scene';
+import { type Scene, SCENE_WIDTH } from '../scene';
 
 const BRICK_COLORS = ['#6A363A', '#2E3048', '#84503E', '#3E2E3C', '#39485A', '#74403A'];
 const TRIM_COLOR = '#EBD8C4';
@@ -91,9 +91,10 @@ export const amsterdam: Scene = {
   sunX: 300,
   drawLayers: (random) => [
     drawWesterkerk(88),
-    drawTreeLine(random, 250, 392, '#5E4E68'),
+    transformGroup({ y: -12 }, drawTreeLine(random, 250, 392, '#7A5C70')),
     drawWindmill(322),
     drawSeries(9, (index) => drawCanalHouse(random, index)),
-    drawArchBridge([-6, -15, 402, 15], 11, { vertical: ['#3E2A34', '#171626'] }),
+    drawRect([0, -14, SCENE_WIDTH, 14], '#1C1A2E'),
+    drawArchBridge([-6, -15, 402, 15], 7, { vertical: ['#3E2A34', '#171626'] }),
   ],
 };

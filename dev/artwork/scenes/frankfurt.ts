@@ -4,6 +4,7 @@ import {
   drawBeacon,
   drawFacade,
   drawLight,
+  drawQuay,
   drawSkyline,
   drawWindows,
 } from '../primitives/buildings';
@@ -122,6 +123,7 @@ export const frankfurt: Scene = {
     drawSkyline(random, { paint: '#13233A', maxHeight: 54, endX: 290 }),
     drawCathedral(304),
     drawTreeLine(random, 0, 392),
+    drawQuay(random),
     drawIronFootbridge(),
   ],
 };

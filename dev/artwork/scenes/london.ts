@@ -32,7 +32,9 @@ function drawElizabethTower(x: number): string {
     drawSeries(6, (index) => drawArcade([-9, -106 + index * 17, 18, 14], 5, RECESS, 0.7)),
     fillPath('M-12-108L-15-113V-139H-12.5V-148H12.5V-139H15V-113L12-108z', LIMESTONE),
     drawArcade([-11, -146.5, 22, 7], 6, RECESS),
-    fillPath('M-13-148Q-8-155-6-165H6Q8-155 13-148zM-7-172Q-2-182 0-198Q2-182 7-172z', '#3C4866'),
+    fillPath('M-13-148Q-8-155-6-165H6Q8-155 13-148zM-7-172Q-2-182 0-198Q2-182 7-172z', {
+      horizontal: ['#C4A27C', '#6C6C88', '#484E70'],
+    }),
     drawRect([-6, -172, 12, 7], WARM_LIGHT),
     drawArcade([-6, -171, 12, 6], 4, RECESS),
     mirrorGroup(strokePath('M14-139V-153M0-196V-203M0-200H2', '#E5B26C', 0.9)),
@@ -103,6 +105,7 @@ export const london: Scene = {
     }),
     drawSkyline(random, { paint: '#263050', maxHeight: 38, startX: 170 }),
     drawLondonEye(298),
+    drawRect([178, -12, 220, 12], '#1A2440'),
     drawPalaceOfWestminster(),
     drawElizabethTower(162),
     drawQuay(random, 0, 180),

@@ -107,7 +107,7 @@ export const mexicoCity: Scene = {
       summit: [150, -122],
       halfWidth: 190,
       rockColors: ['#6A3A72', '#C4626E'],
-      snowRatio: 0.22,
+      snowRatio: 0.3,
     }),
     drawSkyline(random, {
       paint: { vertical: ['#552F64', '#7A4068'] },

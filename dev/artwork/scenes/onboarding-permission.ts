@@ -2,19 +2,21 @@ import { SILHOUETTE } from '../palette';
 import { drawQuay } from '../primitives/buildings';
 import { drawCabin, drawLighthouse, drawSailboat } from '../primitives/coast';
 import { drawRidge } from '../primitives/nature';
-import { drawSeries, fillPath, type Point } from '../primitives/svg';
+import { blurGroup, fillPath, type Point } from '../primitives/svg';
 import { ONBOARDING_LAYOUT, type Scene } from '../scene';
 
-const LANTERN: Point = [300, -196];
+const LANTERN: Point = [300, -194];
 
 function drawBeam(): string {
   const [x, y] = LANTERN;
-  return drawSeries(14, (index) => {
-    const spread = 12 + index * 3.4;
-    return fillPath(`M${x} ${y - 2}L-20 ${y + 34 - spread}V${y + 34 + spread}L${x} ${y + 2}z`, {
-      horizontal: ['#FFEFC402', '#FFEFC408', '#FFEFC41C'],
+  const drawCone = (spread: number, colors: string[]) =>
+    fillPath(`M${x} ${y - 3}L-20 ${y + 34 - spread}V${y + 34 + spread}L${x} ${y + 3}z`, {
+      horizontal: colors,
     });
-  });
+  return (
+    blurGroup(5, drawCone(58, ['#FFE2AE14', '#FFE2AE38', '#FFE2AE90'])) +
+    blurGroup(1.6, drawCone(28, ['#FFF4DE08', '#FFF4DE38', '#FFF4DEE0']))
+  );
 }
 
 export const onboardingPermission: Scene = {
@@ -49,8 +51,8 @@ export const onboardingPermission: Scene = {
     drawCabin([88, -3], 0.38, '#8A6A60'),
     drawQuay(random, 0, 116),
     drawBeam(),
-    drawLighthouse([LANTERN[0], -45], 1.45),
-    drawCabin([354, -45], 0.78, '#9A8E9C'),
+    drawLighthouse([LANTERN[0], -43], 1.45),
+    drawCabin([354, -42], 0.78, '#9A8E9C'),
     drawRidge(
       random,
       [

@@ -2,7 +2,7 @@ import { SILHOUETTE } from '../palette';
 import { drawCabin } from '../primitives/coast';
 import { drawForest, drawHaze, drawPeak, drawRidge } from '../primitives/nature';
 import { drawCrescent, drawStars } from '../primitives/sky';
-import { drawGlow, strokePath } from '../primitives/svg';
+import { blurGroup, drawGlow, strokePath } from '../primitives/svg';
 import { ONBOARDING_LAYOUT, type Scene, SCENE_WIDTH } from '../scene';
 
 export const onboardingPrivacy: Scene = {
@@ -37,7 +37,7 @@ export const onboardingPrivacy: Scene = {
     drawForest(random, [246, 60], [390, 100], '#1C3448'),
     drawGlow([70, -14], 130, '#B8D0DC', 0.35, 6),
     drawGlow([330, -22], 120, '#B8D0DC', 0.3, 7),
-    strokePath('M217-70C214-84 230-88 226-100S240-116 246-126', '#C8D8E2', 3, 0.16),
+    blurGroup(2, strokePath('M217-70C214-84 230-88 226-100S240-116 246-126', '#C8D8E2', 3, 0.4)),
     drawCabin([191, -5], 1.55, '#54424A'),
     drawRidge(
       random,

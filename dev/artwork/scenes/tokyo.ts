@@ -1,4 +1,4 @@
-import { WARM_LIGHT, WHITE_LIGHT } from '../palette';
+import { SILHOUETTE, WARM_LIGHT, WHITE_LIGHT } from '../palette';
 import {
   drawArcade,
   drawBeacon,
@@ -6,7 +6,7 @@ import {
   drawQuay,
   drawSkyline,
 } from '../primitives/buildings';
-import { drawTreeLine, roughenLine } from '../primitives/nature';
+import { drawTreeCrown, roughenLine } from '../primitives/nature';
 import type { Random } from '../primitives/random';
 import {
   clipGroup,
@@ -92,6 +92,15 @@ function drawPagoda(x: number): string {
   );
 }
 
+function drawCherryTree(random: Random, x: number): string {
+  const radius = random(7, 10);
+  return (
+    strokePath(`M${x} 0V-12`, SILHOUETTE, 1.4) +
+    drawTreeCrown(random, [x, -14], radius, '#9C5488') +
+    drawTreeCrown(random, [x + 1.5, -16.5], radius * 0.72, '#E896BC')
+  );
+}
+
 export const tokyo: Scene = {
   skyColors: ['#0C0F2A', '#191C4A', '#383072', '#7E4C92', '#DE7C9E', '#FFBBA2'],
   cloudColor: '#FF9CB4',
@@ -108,7 +117,7 @@ export const tokyo: Scene = {
     drawTokyoTower(298),
     drawSkyline(random, { paint: '#10152C', maxHeight: 20 }),
     drawPagoda(42),
-    drawTreeLine(random, 0, 104, '#A85C8C'),
+    ...[4, 20, 66, 86, 108].map((x) => drawCherryTree(random, x)),
     drawQuay(random),
   ],
 };
