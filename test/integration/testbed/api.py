@@ -4,13 +4,15 @@ from collections.abc import Mapping, Sequence
 
 import httpx
 
+from dev.server.geoip import write_asn_database, write_city_database
 from testbed.databases import Postgres, Redis
 from testbed.network import Network
 from testbed.waiting import wait_until
 
 API_PORT = 8000
 ALIAS_DOMAIN = "alias.example"
-PRODUCTION_COMMAND = ("python", "-m", "duskway.main")
+PRODUCTION_COMMAND = ("python", "-m", "duskway.main", "api")
+DEV_STORE_COMMAND = ("python", "-m", "testbed.api_entry")
 
 
 class Api:
@@ -31,9 +33,15 @@ class Api:
         self.postgres = Postgres(self.host)
         self.redis = Redis(self.host)
         self.url = f"http://{self.host.ipv4_address}:{API_PORT}"
+        city_path, asn_path = self.host.directory / "city.mmdb", self.host.directory / "asn.mmdb"
+        write_city_database(city_path)
+        write_asn_database(asn_path)
         self.environment = {
             "DATABASE_URL": self.postgres.url,
             "BROKER_URL": self.redis.url,
+            "API_HOST": "0.0.0.0",
+            "GEOIP_CITY_PATH": str(city_path),
+            "GEOIP_ASN_PATH": str(asn_path),
             "API_PORT": str(API_PORT),
             "PUBLIC_URL": self.url,
             "ALIAS_DOMAIN": ALIAS_DOMAIN,
@@ -42,7 +50,7 @@ class Api:
             "ENCRYPTION_KEYS": base64.urlsafe_b64encode(secrets.token_bytes(32)).decode(),
             **(environment or {}),
         }
-        self.run("alembic", "--config", "server/alembic.ini", "upgrade", "head")
+        self.run("duskway", "migrate")
         self.process = self.host.start("api", *command, environment=self.environment)
         self.wait_until_ready()
 

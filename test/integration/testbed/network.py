@@ -1,4 +1,3 @@
-import contextlib
 import itertools
 import shutil
 import subprocess
@@ -19,13 +18,11 @@ class Network:
     """
 
     def __init__(self) -> None:
-        self._cleanup = contextlib.ExitStack()
         self._host_numbers = itertools.count(1)
         self.hosts: dict[str, Host] = {}
 
     def __enter__(self) -> Self:
         self.directory = Path(tempfile.mkdtemp(prefix="duskway-"))
-        self._cleanup.callback(shutil.rmtree, self.directory)
         # Daemons that run as their own users must traverse it.
         self.directory.chmod(0o755)
         self.isp = self._create_host("isp")
@@ -38,7 +35,9 @@ class Network:
         return self
 
     def __exit__(self, *_: object) -> None:
-        self._cleanup.close()
+        for host in reversed(list(self.hosts.values())):
+            self.remove_host(host)
+        shutil.rmtree(self.directory)
 
     def add_host(self, name: str, *, has_ipv6: bool = True) -> Host:
         """Add a host with addresses from the documentation ranges.
@@ -54,6 +53,11 @@ class Network:
         )
         self.configure_link(host, has_ipv6=has_ipv6)
         return host
+
+    def remove_host(self, host: Host) -> None:
+        """End the processes and namespaces of `host`, and delete its files."""
+        self.hosts.pop(host.name).close()
+        shutil.rmtree(host.directory)
 
     def configure_link(self, host: Host, *, has_ipv6: bool = True) -> None:
         """Bring up the link between `host` and `isp`, with its addresses and routes."""
@@ -80,7 +84,6 @@ class Network:
     def _create_host(self, name: str) -> Host:
         number = next(self._host_numbers)
         host = Host(name, self.directory / name, f"203.0.113.{number}", f"2001:db8::{number}")
-        self._cleanup.callback(host.close)
         self.hosts[name] = host
         # Duplicate address detection would delay the first IPv6 packet by a second.
         host.run("sysctl", "net.ipv6.conf.default.accept_dad=0")
