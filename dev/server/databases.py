@@ -45,9 +45,16 @@ async def create_database_if_missing(database_url: str) -> None:
     except DatabaseUnavailableError as error:
         if not isinstance(error.__cause__, asyncpg.InvalidCatalogNameError):
             raise
-        await execute_on_server(
-            database_url, f'CREATE DATABASE "{get_database_name(database_url)}"'
-        )
+        name = get_database_name(database_url)
+        try:
+            await execute_on_server(database_url, f'CREATE DATABASE "{name}"')
+        except asyncpg.InsufficientPrivilegeError:
+            raise SystemExit(f"The role in DATABASE_URL may not create database {name}") from None
+
+
+async def drop_database(database_url: str) -> None:
+    name = get_database_name(database_url)
+    await execute_on_server(database_url, f'DROP DATABASE IF EXISTS "{name}" WITH (FORCE)')
 
 
 @contextmanager
@@ -59,4 +66,4 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield database_url
     finally:
-        asyncio.run(execute_on_server(database_url, f"DROP DATABASE {name} WITH (FORCE)"))
+        asyncio.run(drop_database(database_url))

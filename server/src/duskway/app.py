@@ -23,7 +23,7 @@ from duskway.legal.router import router as legal_router
 from duskway.locations.router import router as locations_router
 from duskway.metrics import MetricsMiddleware
 from duskway.metrics import router as metrics_router
-from duskway.rate_limits import RateLimiter
+from duskway.rate_limits import RateLimiter, create_counter_storage
 from duskway.settings import ApiSettings
 from duskway.subscriptions.router import router as subscriptions_router
 from duskway.subscriptions.verifier import StoreVerifiers
@@ -51,7 +51,9 @@ def create_app(settings: ApiSettings, store_verifiers: StoreVerifiers) -> FastAP
     app.state.settings = settings
     app.state.store_verifiers = store_verifiers
     app.state.change_feed = ChangeFeed(settings.database_url)
-    app.state.rate_limiter = RateLimiter(settings.broker_url, settings.hash_secret)
+    app.state.rate_limiter = RateLimiter(
+        create_counter_storage(settings.broker_url), settings.hash_secret
+    )
     app.state.geoip_databases = GeoIpDatabases(settings)
     return app
 

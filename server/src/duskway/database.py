@@ -25,6 +25,14 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 5
 POOL_SIZE = 20
 
+REFUSAL_REASONS: dict[type, str] = {
+    ConnectionRefusedError: "no server is listening",
+    FileNotFoundError: "no server is listening",
+    asyncpg.InvalidPasswordError: "wrong role or password",
+    asyncpg.InvalidAuthorizationSpecificationError: "the role does not exist or may not connect",
+    asyncpg.InvalidCatalogNameError: "the database does not exist",
+}
+
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
@@ -45,7 +53,9 @@ class DatabaseUnavailableError(ConnectionError):
     """PostgreSQL refused or dropped the connection. The operation can be retried."""
 
     def __init__(self, cause: BaseException) -> None:
-        super().__init__(f"Cannot reach PostgreSQL at DATABASE_URL ({type(cause).__name__})")
+        # The cause's own message is left out, because it can quote the URL's password.
+        reason = REFUSAL_REASONS.get(type(cause), type(cause).__name__)
+        super().__init__(f"Cannot reach PostgreSQL at DATABASE_URL ({reason})")
 
 
 async def connect_database(database_url: str) -> asyncpg.Connection:

@@ -22,10 +22,10 @@ SettingsDep = Annotated[ApiSettings, Depends(get_settings)]
 
 def parse_address(text: str) -> IpAddress:
     address = ip_address(text.strip())
-    # A dual-stack socket reports an IPv4 peer as ::ffff:a.b.c.d.
-    if isinstance(address, IPv6Address) and address.ipv4_mapped:
-        return address.ipv4_mapped
-    return address
+    if isinstance(address, IPv4Address):
+        return address
+    # A dual-stack socket reports an IPv4 peer as ::ffff:a.b.c.d. `packed` drops a zone index.
+    return address.ipv4_mapped or IPv6Address(address.packed)
 
 
 async def get_client_address(connection: HTTPConnection) -> IpAddress:

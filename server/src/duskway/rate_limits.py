@@ -25,16 +25,20 @@ BROKER_TIMEOUT_SECONDS = 2
 IPV6_PREFIX_BYTES = 8
 
 
+def create_counter_storage(broker_url: str) -> Storage:
+    storage = storage_from_string(
+        f"async+{broker_url}",
+        implementation="redispy",
+        wrap_exceptions=True,
+        socket_timeout=BROKER_TIMEOUT_SECONDS,
+        socket_connect_timeout=BROKER_TIMEOUT_SECONDS,
+    )
+    assert isinstance(storage, Storage)
+    return storage
+
+
 class RateLimiter:
-    def __init__(self, broker_url: str, hash_secret: SecretStr) -> None:
-        storage = storage_from_string(
-            f"async+{broker_url}",
-            implementation="redispy",
-            wrap_exceptions=True,
-            socket_timeout=BROKER_TIMEOUT_SECONDS,
-            socket_connect_timeout=BROKER_TIMEOUT_SECONDS,
-        )
-        assert isinstance(storage, Storage)
+    def __init__(self, storage: Storage, hash_secret: SecretStr) -> None:
         self._storage = storage
         self._strategy = FixedWindowRateLimiter(storage)
         self._hash_key = hash_secret.get_secret_value().encode()

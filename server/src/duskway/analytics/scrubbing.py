@@ -2,8 +2,8 @@
 
 import re
 
-# In order: an earlier pattern can contain a later one. A lookbehind anchors each unbounded
-# repetition to the start of its run, which keeps matching linear in the length of the report.
+# In order: an earlier pattern can contain a later one. Repetitions are bounded or anchored to the
+# start of their run, which keeps matching linear in the length of the report.
 REPLACEMENTS = [
     (re.compile(pattern), replacement)
     for pattern, replacement in [
@@ -11,10 +11,8 @@ REPLACEMENTS = [
         (r"[\x00-\x08\x0b-\x1f\x7f-\x9f\ud800-\udfff]", ""),
         # The line and column that follow a bundle URL are kept.
         (r"\b[A-Za-z]{2,16}://[^\s)]*?(?=(?::\d{1,9}){2}|[\s)]|$)", "<url>"),
-        (
-            r"(?<![\w.!#$%&'*+/=?^`{|}~-])[\w.!#$%&'*+/=?^`{|}~-]+(?:@|%40)[\w-]+\.[\w.-]+",
-            "<email>",
-        ),
+        # A frame such as render@main.jsbundle:1:2 is not an e-mail address.
+        (r"(?<![\w.%+'=-])[\w.%+'=-]+(?:@|%40)[\w-]+\.[\w.-]++(?!:\d+:\d)", "<email>"),
         # Error messages quote the values that they refused, such as a Wi-Fi name or a label.
         (r'"[^"\n]*"|“[^“”\n]*”', "<text>"),
         (r"(?<![\w-])eyJ[\w-]+\.[\w-]+\.[\w-]*", "<id>"),

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from duskway.aliases.service import delete_subscriber_aliases
 from duskway.devices.models import Device
 from duskway.errors import ApiError
-from duskway.subscriptions.service import get_device_subscriber, unlink_device
+from duskway.subscriptions.service import get_device_subscriber, lock_subscriptions, unlink_device
 
 
 class DeviceExistsError(ApiError):
@@ -24,6 +24,8 @@ async def create_device(session: AsyncSession, device_id: UUID) -> None:
 
 async def delete_device(session: AsyncSession, device_id: UUID, *, keep_aliases: bool) -> None:
     """Delete the device, its credentials and its link to a subscriber."""
+    # Store notifications take this lock before the subscriber's row; the reverse could deadlock.
+    await lock_subscriptions(session)
     subscriber = await get_device_subscriber(session, device_id)
     if subscriber is not None and not keep_aliases:
         await delete_subscriber_aliases(session, subscriber.id)

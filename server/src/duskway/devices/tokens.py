@@ -1,6 +1,7 @@
 """Device-bound tokens. A token holds no time, so it does not reveal when a device registered."""
 
 from contextlib import suppress
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -9,8 +10,13 @@ from pydantic import SecretStr
 ALGORITHM = "HS256"
 
 
+@cache
+def load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def create_token(device_id: UUID, secrets: list[SecretStr]) -> str:
-    return jwt.encode({"sub": str(device_id)}, secrets[0].get_secret_value(), ALGORITHM)
+    return jwt.encode({"sub": str(device_id)}, load_key(secrets[0]), ALGORITHM)
 
 
 def find_signing_secret(token: str, device_id: UUID, secrets: list[SecretStr]) -> SecretStr | None:
@@ -19,7 +25,7 @@ def find_signing_secret(token: str, device_id: UUID, secrets: list[SecretStr]) -
         with suppress(jwt.InvalidTokenError):
             jwt.decode(
                 token,
-                secret.get_secret_value(),
+                load_key(secret),
                 [ALGORITHM],
                 options={"require": ["sub"]},
                 subject=str(device_id),

@@ -1,0 +1,85 @@
+import asyncio
+from contextlib import AsyncExitStack
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import text
+
+from tests.support.clients import create_client, start_app
+from tests.support.commands import run_command
+from tests.support.outages import block_database, reserve_closed_port
+from tests.support.waiting import wait_until
+
+UNAVAILABLE = (503, "service_unavailable")
+
+
+async def send_request(client, method, path):
+    response = await client.request(method, path)
+    return response.status_code, response.json()["code"]
+
+
+async def test_health_returns_200_when_ready(client):
+    response = await client.get("/health")
+
+    assert (response.status_code, response.json()) == (200, {"status": "ok"})
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [("GET", "/health"), ("GET", "/servers"), ("GET", "/entitlement"), ("POST", "/devices")],
+)
+async def test_route_returns_503_while_postgresql_is_down(
+    device_client, database_url, method, path
+):
+    async with block_database(database_url):
+        assert await send_request(device_client, method, path) == UNAVAILABLE
+
+
+async def test_connection_lost_during_a_query_returns_503(device_client, session):
+    await session.execute(text("LOCK TABLE devices"))
+    request = asyncio.create_task(send_request(device_client, "GET", "/entitlement"))
+    terminate_waiter = text(
+        "SELECT pg_terminate_backend(pid) FROM pg_locks "
+        "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+
+    await wait_until(lambda: session.scalar(terminate_waiter))
+
+    assert await request == UNAVAILABLE
+
+
+async def test_first_request_after_a_postgresql_restart_succeeds(device_client, database_url):
+    async with block_database(database_url):
+        pass
+
+    assert (await device_client.get("/entitlement")).status_code == 200
+
+
+async def test_api_started_during_an_outage_recovers(settings, database_url):
+    async with AsyncExitStack() as stack:
+        async with block_database(database_url):
+            app = await stack.enter_async_context(start_app(settings))
+            client = await stack.enter_async_context(create_client(app))
+            await client.get("/servers")
+
+        assert (await client.get("/servers")).status_code == 200
+
+
+@pytest.mark.parametrize(("method", "path"), [("GET", "/health"), ("POST", "/devices")])
+async def test_route_returns_503_while_the_broker_is_down(settings, method, path):
+    headers = {"X-Device-Id": str(uuid4())}
+    with reserve_closed_port() as port:
+        settings.broker_url = f"redis://127.0.0.1:{port}"
+        async with start_app(settings) as app, create_client(app, headers=headers) as client:
+            assert await send_request(client, method, path) == UNAVAILABLE
+
+
+@pytest.mark.parametrize("arguments", [["migrate"], ["locations", "list"]])
+async def test_command_names_database_url_in_one_line(arguments):
+    with reserve_closed_port() as port:
+        result = await run_command(*arguments, DATABASE_URL=f"postgresql://127.0.0.1:{port}/absent")
+
+    assert (result.exit_code, result.output) == (
+        1,
+        "Cannot reach PostgreSQL at DATABASE_URL (no server is listening)\n",
+    )
