@@ -6,6 +6,7 @@ from datetime import timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from duskway.aliases.jobs import purge_deleted_alias_ids, send_destination_notices
 from duskway.analytics.jobs import purge_crash_reports
 from duskway.credentials.jobs import purge_expired_credentials
 from duskway.database import SessionFactory
@@ -46,6 +47,7 @@ def define_database_job(
 
 
 JOBS = (
+    define_database_job(send_destination_notices, timedelta(seconds=10)),
     define_database_job(end_expired_grace_periods, timedelta(minutes=1)),
     define_store_job(recheck_expiring_subscriptions, timedelta(minutes=10)),
     define_database_job(purge_expired_credentials, timedelta(hours=1)),
@@ -53,4 +55,5 @@ JOBS = (
     define_database_job(prune_credential_changes, timedelta(hours=1)),
     define_store_job(recheck_open_subscriptions, timedelta(days=1)),
     define_database_job(purge_unclaimed_subscriptions, timedelta(days=1)),
+    define_database_job(purge_deleted_alias_ids, timedelta(days=1)),
 )

@@ -8,6 +8,7 @@ from pydantic import Field
 
 from duskway.app import create_app
 from duskway.http_server import run_server
+from duskway.mail.settings import NoticeSettings
 from duskway.settings import ApiSettings, load_settings
 from duskway.subscriptions.app_store import AppStoreVerifier
 from duskway.subscriptions.app_store_signatures import load_apple_root_certificate
@@ -47,6 +48,8 @@ def run_api() -> None:
 def run_worker() -> None:
     """Execute the periodic jobs."""
     settings = load_settings(ProductionSettings)
+    # The notice job reads these itself. A missing one must stop startup, not fail every run.
+    load_settings(NoticeSettings)
     app = create_celery_app(settings.broker_url)
     register_jobs(app, settings.database_url, create_store_verifiers())
     app.start(["--quiet", "worker", f"--concurrency={WORKER_PROCESS_COUNT}"])

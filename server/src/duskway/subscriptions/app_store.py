@@ -79,7 +79,7 @@ class AppStoreVerifier:
     def __init__(self, settings: AppStoreSettings, root_certificate: x509.Certificate) -> None:
         self._settings = settings
         self._root_certificate = root_certificate
-        self._private_key = settings.key_path.read_bytes()
+        self._private_key = jwt.Key.load(settings.key_path.read_bytes(), "ES256")
 
     def verify_receipt(self, receipt: str) -> str:
         transaction = self._verify_transaction(receipt)
@@ -162,4 +162,4 @@ class AppStoreVerifier:
             "aud": "appstoreconnect-v1",
             "bid": self._settings.bundle_id,
         }
-        return jwt.encode(claims, self._private_key, "ES256", {"kid": self._settings.key_id})
+        return jwt.encode(claims, self._private_key, headers={"kid": self._settings.key_id})

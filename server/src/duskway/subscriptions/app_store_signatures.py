@@ -52,7 +52,7 @@ def verify_signed_payload(token: str, root: x509.Certificate) -> dict[str, Any]:
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise SignatureError("leaf certificate has no elliptic curve key")
-        return jwt.decode(token, public_key, algorithms=["ES256"])
+        return jwt.decode(token, jwt.Key.load(public_key, "ES256"))
     except (
         jwt.PyJWTError,
         InvalidSignature,

@@ -27,6 +27,7 @@ class AccessTokenCache:
 
     def __init__(self, account: ServiceAccount) -> None:
         self._account = account
+        self._private_key = jwt.Key.load(account.private_key.get_secret_value(), "RS256")
         self._token = ""
         self._renew_at = datetime.now(UTC)
 
@@ -54,8 +55,7 @@ class AccessTokenCache:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        private_key = self._account.private_key.get_secret_value()
-        return jwt.encode(claims, private_key, "RS256", {"kid": self._account.private_key_id})
+        return jwt.encode(claims, self._private_key, headers={"kid": self._account.private_key_id})
 
 
 class PushAuthenticator:

@@ -55,7 +55,7 @@ class OutOfAppPurchaseContext(ApiModel):
 
 class SubscriptionPurchase(ApiModel):
     subscription_state: State
-    line_items: list[LineItem] = []
+    line_items: tuple[LineItem, ...] = ()
     linked_purchase_token: str | None = None
     out_of_app_purchase_context: OutOfAppPurchaseContext = OutOfAppPurchaseContext()
 
