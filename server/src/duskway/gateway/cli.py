@@ -1,4 +1,5 @@
 import signal
+import sqlite3
 from threading import Event
 
 import typer
@@ -21,4 +22,8 @@ def start_agent() -> None:
     stop = Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda *_: stop.set())
-    run_agent(settings, stop)
+    try:
+        run_agent(settings, stop)
+    except (OSError, sqlite3.Error) as error:
+        # The agent retries every failure after it has opened the replica.
+        raise SystemExit(f"Cannot open REPLICA_PATH {settings.replica_path}: {error}") from None
