@@ -1,0 +1,21 @@
+import { Alert } from 'react-native';
+
+import type { Confirmation } from '../services';
+
+export function askConfirmation(confirmation: Confirmation): Promise<boolean> {
+  return new Promise((resolve) => {
+    Alert.alert(
+      confirmation.title,
+      confirmation.message,
+      [
+        { text: confirmation.cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        {
+          text: confirmation.confirmLabel,
+          style: confirmation.isDestructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}
