@@ -6,6 +6,7 @@ import { createNativeServices } from './native-services';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), requireNativeModule: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.example' } } }));
 jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-secure-store', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
