@@ -1,0 +1,166 @@
+import smtplib
+
+import pytest
+
+from mail.provider import CLOSED_PREFIX, connect_smtp
+from testbed.api import ALIAS_DOMAIN
+from testbed.waiting import wait_until
+from tests.mail.samples import (
+    AUTHOR,
+    CALENDAR_BODY,
+    CALENDAR_HEADERS,
+    build_message,
+    build_smime_message,
+    verify_smime_message,
+)
+
+SIZE_LIMIT = 25 * 1024 * 1024
+SEND_NOTICES = """
+import asyncio, os
+from duskway import models
+from duskway.aliases.jobs import send_destination_notices
+from duskway.database import open_transaction
+
+async def send_notices():
+    async with open_transaction(os.environ["DATABASE_URL"]) as session:
+        await send_destination_notices(session)
+
+asyncio.run(send_notices())
+"""
+
+
+def get_rcpt_code(mail_host, recipient):
+    with connect_smtp(mail_host.provider.host, mail_host.host.ipv4_address) as client:
+        client.ehlo()
+        client.mail(AUTHOR, ["SMTPUTF8"])
+        return client.rcpt(recipient)[0]
+
+
+def test_forwarded_mail_has_a_valid_dkim_signature(mail_host, forward):
+    assert mail_host.verify_dkim(forward({}).content)
+
+
+def test_dkim_verifier_rejects_a_changed_subject(mail_host, forward):
+    assert not mail_host.verify_dkim(forward({}).content.replace(b"Your order", b"My order"))
+
+
+def test_forwarded_mail_aligns_with_the_alias_domain(forward):
+    delivery = forward({})
+    assert delivery.message["From"].addresses[0].domain == ALIAS_DOMAIN
+    assert delivery.sender.endswith(f"@{ALIAS_DOMAIN}")
+
+
+def test_calendar_invitation_keeps_its_body(mail_host, forward):
+    delivery = forward(CALENDAR_HEADERS, CALENDAR_BODY)
+    assert delivery.body == CALENDAR_BODY
+    assert mail_host.verify_dkim(delivery.content)
+
+
+def test_raw_8bit_headers_arrive_signed(mail_host, forward):
+    name = "Иван".encode("koi8-r").decode(errors="surrogateescape")
+    delivery = forward({"From": f"{name} <{AUTHOR}>", "Subject": "Café\r\n\tfolded"})
+    assert "Subject: Café\r\n\tfolded\r\n".encode() in delivery.content
+    assert "Иван".encode("koi8-r") in delivery.content
+    assert mail_host.verify_dkim(delivery.content)
+
+
+def test_smime_signature_still_verifies(mail_host, provider, owner, tmp_path):
+    mail_host.send_mail(AUTHOR, [owner.alias], build_smime_message(tmp_path, owner.alias))
+    assert verify_smime_message(tmp_path, provider.wait_for_delivery(owner.destination).content)
+
+
+def test_message_just_under_25_mb_arrives(forward):
+    body = (b"x" * 998 + b"\r\n") * (SIZE_LIMIT // 1000 - 2)
+    assert forward({}, body).body == body
+
+
+def test_message_over_25_mb_is_refused(mail_host, owner):
+    content = build_message({}, (b"x" * 998 + b"\r\n") * (SIZE_LIMIT // 1000 + 1))
+    with pytest.raises(smtplib.SMTPResponseException, match="552"):
+        mail_host.send_mail(AUTHOR, [owner.alias], content)
+
+
+def test_alias_in_upper_case_is_accepted(mail_host, provider, owner):
+    mail_host.send_mail(AUTHOR, [owner.alias.upper()], build_message({}))
+    assert provider.wait_for_delivery(owner.destination).body == b"Hello\r\n"
+
+
+@pytest.mark.parametrize(
+    "recipient", [f"nobody@{ALIAS_DOMAIN}", f"zoë@{ALIAS_DOMAIN}", "someone@inbox.example"]
+)
+def test_recipient_that_is_not_an_alias_is_refused_at_rcpt(mail_host, recipient):
+    assert get_rcpt_code(mail_host, recipient) in (550, 554)
+
+
+def test_deleted_alias_is_refused_at_rcpt(mail_host, owner):
+    assert get_rcpt_code(mail_host, owner.alias) == 250
+    mail_host.api.request("DELETE", f"/aliases/{owner.alias_id}", headers=owner.headers)
+    assert get_rcpt_code(mail_host, owner.alias) == 550
+
+
+def test_disabled_alias_accepts_and_drops(mail_host, provider, owner):
+    path = f"/aliases/{owner.alias_id}"
+    mail_host.api.request("PATCH", path, headers=owner.headers, json={"enabled": False})
+    with mail_host.expect_outcome("dropped_disabled"):
+        mail_host.send_mail(AUTHOR, [owner.alias], build_message({}))
+    assert provider.deliveries == []
+
+
+def test_postmaster_reaches_the_operator(mail_host, provider):
+    mail_host.send_mail(AUTHOR, [f"postmaster@{ALIAS_DOMAIN}"], build_message({}))
+    assert provider.wait_for_delivery("postmaster@operator.example").body == b"Hello\r\n"
+
+
+def test_relay_port_refuses_other_hosts(mail_host, stranger):
+    client = connect_smtp(stranger, mail_host.host.ipv4_address, 10025)
+    with client, pytest.raises(smtplib.SMTPRecipientsRefused):
+        client.sendmail(AUTHOR, ["someone@inbox.example"], build_message({}))
+
+
+@pytest.mark.parametrize("domain", ["sender.example", "cautious.example", ALIAS_DOMAIN])
+def test_forged_author_is_refused_before_signing(mail_host, owner, stranger, domain):
+    content = build_message({"From": f"alice@{domain}"})
+    with pytest.raises(smtplib.SMTPDataError, match=r"550.*DMARC"):
+        mail_host.send_mail(f"alice@{domain}", [owner.alias], content, stranger)
+
+
+def test_signed_mail_passes_from_a_host_outside_spf(mail_host, provider, owner, stranger):
+    content = provider.dkim_key.sign_message(build_message({}), "sender.example")
+    mail_host.send_mail(AUTHOR, [owner.alias], content, stranger)
+    assert provider.wait_for_delivery(owner.destination).body == b"Hello\r\n"
+
+
+def test_sender_gets_no_bounce_when_the_destination_answers_550(mail_host, provider, create_owner):
+    owner = create_owner(CLOSED_PREFIX)
+    with mail_host.expect_outcome("dropped_bounce"):
+        mail_host.send_mail(AUTHOR, [owner.alias], build_message({}))
+    assert provider.deliveries == []
+
+
+def test_destination_that_forwards_to_its_alias_does_not_loop(mail_host, provider, owner, forward):
+    with mail_host.expect_outcome("loop"):
+        mail_host.send_mail(owner.destination, [owner.alias], forward({}).content)
+    assert sum(delivery.sender != "<>" for delivery in provider.deliveries) == 1
+
+
+def test_notice_from_the_worker_host_is_signed(mail_host, provider, owner):
+    environment = mail_host.api.environment | {"SMTP_RELAY_URL": mail_host.relay_url}
+    mail_host.api.host.run("python", "-c", SEND_NOTICES, environment=environment)
+    notice = provider.wait_for_delivery(owner.destination, b"/stop/")
+    assert mail_host.verify_dkim(notice.content)
+
+
+def test_mail_host_keeps_no_address_or_subject(mail_host, owner, forward):
+    forward({"Subject": "Secret subject"})
+    mail_host.drain_queue()
+    traces = [AUTHOR, owner.alias, owner.destination, "Secret subject"]
+    assert mail_host.find_files_containing(traces) == []
+
+
+def test_trace_search_finds_a_queued_message(mail_host, provider, owner):
+    provider.stop_receiving()
+    mail_host.send_mail(AUTHOR, [owner.alias], build_message({"Subject": "Queued subject"}))
+    try:
+        assert wait_until(lambda: mail_host.find_files_containing(["Queued subject"]), "a match")
+    finally:
+        provider.start_receiving()
