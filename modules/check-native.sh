@@ -21,4 +21,4 @@ cd "$project_directory"
 
 export CI=1 EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1 EXPO_PUBLIC_API_URL=https://api.example
 npx expo prebuild --no-install
-node --import tsx --test "$repository_root/modules/check-prebuild.mts"
+node --import tsx --test "$repository_root/modules/check-prebuild.ts"

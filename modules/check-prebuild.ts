@@ -11,7 +11,7 @@ const { getMainApplicationMetaDataValue, getMainApplicationOrThrow, readAndroidM
   AndroidConfig.Manifest;
 
 function readPlist(filePath: string) {
-  return plist.default.parse(readFileSync(`ios/Duskway/${filePath}`, 'utf8'));
+  return plist.parse(readFileSync(`ios/Duskway/${filePath}`, 'utf8'));
 }
 
 function resolveAutolinking(platform: 'apple' | 'android'): string {
