@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
@@ -5,6 +7,10 @@ function createProject(platform, testMatch) {
     testMatch,
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
+    // fast-check ships only ES modules, so Babel must transform it.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(fast-check|'),
+    ),
     moduleNameMapper: {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',

@@ -20,7 +20,7 @@ export function Backdrop({ source }: { source: number }) {
       <Image
         accessibilityLabel=""
         source={source}
-        contentPosition={{ top: '25%', left: '50%' }}
+        contentPosition="top"
         transition={isMotionReduced ? 0 : durationsMs.crossFade}
         style={StyleSheet.absoluteFill}
       />

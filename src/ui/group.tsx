@@ -12,16 +12,33 @@ export function GroupTitle({ children }: { children: string }) {
   );
 }
 
+type GroupItemProps = { index: number; itemCount: number; children: ReactNode };
+
+/** One row's part of a card. A virtualized list uses it directly. */
+export function GroupItem({ index, itemCount, children }: GroupItemProps) {
+  const isLast = index === itemCount - 1;
+  return (
+    <View
+      style={[styles.item, index === 0 ? styles.first : styles.separator, isLast && styles.last]}
+    >
+      {children}
+    </View>
+  );
+}
+
 type Props = { title?: string; footer?: string; children: ReactNode };
 
 /** Rows on one card, with a separator between each two. */
 export function Group({ title, footer, children }: Props) {
+  const rows = Children.toArray(children);
   return (
     <View style={styles.group}>
       {title !== undefined && <GroupTitle>{title}</GroupTitle>}
-      <View style={styles.card}>
-        {Children.map(Children.toArray(children), (row, index) => (
-          <View style={index > 0 && styles.separator}>{row}</View>
+      <View>
+        {Children.map(rows, (row, index) => (
+          <GroupItem index={index} itemCount={rows.length}>
+            {row}
+          </GroupItem>
         ))}
       </View>
       {footer !== undefined && (
@@ -35,7 +52,9 @@ export function Group({ title, footer, children }: Props) {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
-  card: { overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.surface },
+  item: { overflow: 'hidden', backgroundColor: colors.surface },
+  first: { borderTopStartRadius: radius.card, borderTopEndRadius: radius.card },
+  last: { borderBottomStartRadius: radius.card, borderBottomEndRadius: radius.card },
   separator: { borderTopWidth: sizes.border, borderTopColor: colors.separator },
   note: { paddingHorizontal: spacing.xs },
 });

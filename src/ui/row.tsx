@@ -81,7 +81,9 @@ type RadioRowProps = ContentProps & {
   label?: string;
 };
 
+/** Shows a check mark while selected, unless `trailing` replaces it. */
 export function RadioRow({ isSelected, onPress, label, ...content }: RadioRowProps) {
+  const checkMark = isSelected && <Icon glyph={Check} tone="accent" />;
   return (
     <Touchable
       role="radio"
@@ -90,8 +92,7 @@ export function RadioRow({ isSelected, onPress, label, ...content }: RadioRowPro
       onPress={onPress}
       style={styles.row}
     >
-      <RowContent {...content} />
-      {isSelected && <Icon glyph={Check} tone="accent" />}
+      <RowContent trailing={checkMark} {...content} />
     </Touchable>
   );
 }

@@ -65,6 +65,8 @@ export const sizes = {
   row: 60,
   connectButton: 192,
   connectButtonCompact: 152,
+  homeControls: 300,
+  homeControlsCompact: 280,
   illustrationWidth: 200,
   illustrationHeight: 160,
   maxContentWidth: 560,
