@@ -61,9 +61,12 @@ export function startBackgroundRefresh(
       if (identity) refreshServerData();
     }),
     // The kill switch, or a network that blocks the API, may have failed the earlier requests.
-    connection.store.subscribe(({ status }, previous) => {
+    connection.store.subscribe(({ status, system }, previous) => {
       const hasSettled = status === 'connected' || status === 'disconnected';
-      if (hasSettled && status !== previous.status) refreshServerData();
+      // Not after an uninstall: a request that races the device's deletion would register a new one.
+      if (hasSettled && status !== previous.status && system.profile === 'installed') {
+        refreshServerData();
+      }
     }),
   ];
 }

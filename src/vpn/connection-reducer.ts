@@ -46,7 +46,7 @@ export function reduceConnection(
     case 'networkChanged':
       return handleNetworkChange(state, context);
     case 'settingsChanged':
-      return applyChange(state, event.needsRestart, context);
+      return handleSettingsChange(state, event.needsRestart, context);
     case 'locationChanged':
       return handleLocationChange(state, event.location, context);
     case 'accessChecked':
@@ -78,9 +78,22 @@ function applyChange(
   needsRestart: boolean,
   context: ConnectionContext,
 ): Transition {
-  return needsRestart && hasSession(state)
+  // Each outcome of the renewal saves the profile.
+  if (state.renewal === 'pending') return withEffects(state);
+  // The operation that failed may have been a restart.
+  return (needsRestart || state.isProfileOutdated) && hasSession(state)
     ? startTunnel(state, context)
     : withEffects(state, { type: 'saveProfile' });
+}
+
+function handleSettingsChange(
+  state: ConnectionState,
+  needsRestart: boolean,
+  context: ConnectionContext,
+): Transition {
+  // A session that auto-connect started becomes the user's own when that setting is turned off.
+  const intent = hasSession(state) && !context.autoConnectUntrusted ? 'connect' : state.intent;
+  return applyChange({ ...state, intent }, needsRestart, context);
 }
 
 function handleLocationChange(
