@@ -5,7 +5,7 @@ html {
   background: #0e1317;
 }
 
-div[dir],
+[dir],
 input {
   font-family: -apple-system, Inter, Roboto, 'Noto Sans', system-ui, sans-serif !important;
 }

@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsCompactHeight } from '../ui/layout';
 import { applyOpacity, colors, durationsMs } from '../ui/theme';
 
 const SCRIM_COLORS = [
@@ -15,12 +16,14 @@ const SCRIM_COLORS = [
 /** Fills its parent with artwork, cross-fades when `source` changes, and dims it behind text. */
 export function Backdrop({ source }: { source: number }) {
   const isMotionReduced = useReducedMotion();
+  // The share of the overflow that is cut from the sky; a short phone needs the skyline higher.
+  const skyCrop = useIsCompactHeight() ? '55%' : '20%';
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Image
         accessibilityLabel=""
         source={source}
-        contentPosition="top"
+        contentPosition={{ top: skyCrop, left: '50%' }}
         transition={isMotionReduced ? 0 : durationsMs.crossFade}
         style={StyleSheet.absoluteFill}
       />

@@ -34,7 +34,7 @@ export function Toggle({ label, hint, value, onValueChange, children, style }: P
     >
       {children}
       <View aria-hidden style={styles.indicator}>
-        <Host matchContents colorScheme="dark" seedColor={colors.accent}>
+        <Host matchContents ignoreSafeArea="all" colorScheme="dark" seedColor={colors.accent}>
           <Switch value={value} onValueChange={onValueChange} />
         </Host>
       </View>

@@ -66,7 +66,7 @@ export function ConnectButton({ diameter, onPress }: Props) {
         <Icon glyph={icon} tone={tone} size={isCompact ? 'lg' : 'hero'} />
         <View style={styles.texts}>
           <Text
-            variant={isCompact ? 'label' : 'heading'}
+            variant={isCompact ? 'label' : 'title'}
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit

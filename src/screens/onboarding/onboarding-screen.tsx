@@ -1,7 +1,5 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { router, useLocalSearchParams } from 'expo-router';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Power from 'lucide-react-native/icons/power';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -12,10 +10,9 @@ import { useLegalPages } from '../../components/use-legal-pages';
 import { Wordmark } from '../../components/wordmark';
 import { Button, TextButton } from '../../ui/button';
 import { Group } from '../../ui/group';
-import { IconDisc } from '../../ui/icon';
 import { layout, useIsCompactHeight, useScreenPadding } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { sizes, spacing } from '../../ui/theme';
+import { applyOpacity, colors, sizes, spacing } from '../../ui/theme';
 import { useConnectionActions } from '../../vpn/use-connection';
 import { PageDots } from './page-dots';
 import { SwipeArea } from './swipe-area';
@@ -23,20 +20,19 @@ import { SwipeArea } from './swipe-area';
 const PANES = [
   {
     name: 'privacy',
-    icon: EyeOff,
     backdrop: require('../../../assets/backdrops/onboarding-privacy.webp'),
   },
   {
     name: 'connect',
-    icon: Power,
     backdrop: require('../../../assets/backdrops/onboarding-connect.webp'),
   },
   {
     name: 'permission',
-    icon: ShieldCheck,
     backdrop: require('../../../assets/backdrops/onboarding-permission.webp'),
   },
 ] as const;
+
+const SCRIM_COLOR = applyOpacity(colors.background, 'veil');
 
 function AllowButton() {
   const { t } = useTranslation('onboarding');
@@ -76,36 +72,42 @@ export function OnboardingScreen() {
       <View style={[styles.header, { marginTop: padding.top }]}>
         <Wordmark />
       </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={[layout.column, styles.content]}
-      >
-        {!isCompact && <IconDisc glyph={pane.icon} size="hero" />}
-        <Text role="heading" variant={isCompact ? 'sheetTitle' : 'display'}>
-          {t(`${pane.name}.title`)}
-        </Text>
-        <Text tone="secondary">{t(`${pane.name}.message`)}</Text>
-        {pane.name === 'privacy' && (
-          <Text variant="caption" tone="secondary">
-            {t('privacy.storedData')}
-          </Text>
-        )}
-        {pane.name === 'connect' && (
-          <Group>
-            <AnalyticsSwitchRow />
-          </Group>
-        )}
-      </ScrollView>
-      <View style={[layout.column, { paddingBottom: padding.bottom - spacing.md }]}>
-        <PageDots index={paneIndex} pageCount={PANES.length} />
-        {nextPane ? <Button label={t('continue')} onPress={showNextPane} /> : <AllowButton />}
-        <TextButton
-          role="link"
-          variant="caption"
-          tone="secondary"
-          label={t('common:privacyPolicy')}
-          onPress={openPrivacyPolicy}
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <LinearGradient
+          colors={[applyOpacity(colors.background, 'none'), SCRIM_COLOR]}
+          style={styles.fade}
         />
+        <View style={styles.scrim}>
+          <View style={[layout.column, styles.texts]}>
+            <Text role="heading" variant={isCompact ? 'sheetTitle' : 'display'}>
+              {t(`${pane.name}.title`)}
+            </Text>
+            <Text tone="secondary">{t(`${pane.name}.message`)}</Text>
+            {pane.name === 'privacy' && (
+              <Text variant="caption" tone="secondary">
+                {t('privacy.storedData')}
+              </Text>
+            )}
+            {pane.name === 'connect' && (
+              <Group>
+                <AnalyticsSwitchRow />
+              </Group>
+            )}
+          </View>
+        </View>
+      </ScrollView>
+      <View style={[styles.scrim, { paddingBottom: padding.bottom - spacing.md }]}>
+        <View style={layout.column}>
+          <PageDots index={paneIndex} pageCount={PANES.length} />
+          {nextPane ? <Button label={t('continue')} onPress={showNextPane} /> : <AllowButton />}
+          <TextButton
+            role="link"
+            variant="caption"
+            tone="secondary"
+            label={t('common:privacyPolicy')}
+            onPress={openPrivacyPolicy}
+          />
+        </View>
       </View>
     </SwipeArea>
   );
@@ -113,5 +115,8 @@ export function OnboardingScreen() {
 
 const styles = StyleSheet.create({
   header: { height: sizes.touchTarget, justifyContent: 'center' },
-  content: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.md },
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
+  fade: { height: sizes.row },
+  scrim: { backgroundColor: SCRIM_COLOR },
+  texts: { gap: spacing.md },
 });

@@ -1,0 +1,1 @@
+export { GeoIpScreen as default } from '../../src/screens/geoip/geoip-screen';

@@ -1,0 +1,1 @@
+export { TrustedNetworksScreen as default } from '../../src/screens/trusted-networks/trusted-networks-screen';

@@ -1,1 +1,0 @@
-export { GeoIpScreen as default } from '../src/screens/geoip/geoip-screen';

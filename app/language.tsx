@@ -1,1 +1,0 @@
-export { LanguageScreen as default } from '../src/screens/language/language-screen';

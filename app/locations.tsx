@@ -1,1 +1,0 @@
-export { LocationsScreen as default } from '../src/screens/locations/locations-screen';

@@ -1,1 +1,0 @@
-export { TrustedNetworksScreen as default } from '../src/screens/trusted-networks/trusted-networks-screen';

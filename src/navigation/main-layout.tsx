@@ -1,0 +1,18 @@
+import { Stack } from 'expo-router';
+import { Platform } from 'react-native';
+
+const SHEET_OPTIONS = {
+  presentation: Platform.OS === 'ios' ? 'formSheet' : 'modal',
+  animation: Platform.OS === 'ios' ? 'default' : 'slide_from_bottom',
+  sheetGrabberVisible: true,
+} as const;
+
+/** Every screen after onboarding. */
+export function MainLayout() {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="index" />
+      <Stack.Screen name="locations" options={SHEET_OPTIONS} />
+    </Stack>
+  );
+}
