@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { isolateLeftToRight } from '../../i18n/direction-marks';
+import { useLanguage } from '../../i18n/use-language';
+import { Text } from '../../ui/text';
+import type { Tone } from '../../ui/theme';
+
+type Props = { address: string; tone: Tone; isProminent?: boolean };
+
+/** Reads left to right in every language. When it does not fit, it wraps before the @. */
+export function AliasAddress({ address, tone, isProminent }: Props) {
+  const language = useLanguage();
+  return (
+    <View style={[styles.address, isProminent && styles.centered]}>
+      {address.split(/(?=@)/).map((part) => (
+        <Text key={part} variant={isProminent ? 'title' : 'body'} tone={tone} style={styles.part}>
+          {isolateLeftToRight(part, language)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  address: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', direction: 'ltr' },
+  centered: { justifyContent: 'center' },
+  part: { maxWidth: '100%' },
+});
