@@ -1,0 +1,1 @@
+export { AliasesScreen as default } from '../../src/screens/aliases/aliases-screen';

@@ -1,0 +1,1 @@
+export { NewAliasScreen as default } from '../../src/screens/new-alias/new-alias-screen';

@@ -1,0 +1,1 @@
+export { StoredDataScreen as default } from '../../src/screens/stored-data/stored-data-screen';

@@ -1,1 +1,0 @@
-export { AliasesScreen as default } from '../src/screens/aliases/aliases-screen';

@@ -1,1 +1,0 @@
-export { NewAliasScreen as default } from '../src/screens/new-alias/new-alias-screen';

@@ -1,1 +1,0 @@
-export { StoredDataScreen as default } from '../src/screens/stored-data/stored-data-screen';
