@@ -58,12 +58,6 @@ class Proposals:
     esp: str
 
 
-@dataclass(frozen=True)
-class Handshake:
-    failure: Failure | None
-    round_trip_count: int
-
-
 def read_ios_proposals() -> Proposals:
     """Translate the parameters that the app gives to iOS into strongSwan's notation."""
     parameters = json.loads((REPOSITORY_ROOT / "modules/ikev2-vpn/ios-proposals.json").read_text())
@@ -84,7 +78,8 @@ class IkeClient:
     def __init__(self, host: Host, authority: CertificateAuthority, settings: str = "") -> None:
         self.host = host
         self.charon = Charon(host)
-        self.last_handshake: Handshake | None = None
+        # Of the last call to `connect`.
+        self.round_trip_count = 0
         host.write_file("/etc/strongswan.conf", STRONGSWAN_CONFIGURATION + settings)
         host.start("charon", "/usr/lib/ipsec/charon")
         root = {"type": "x509", "flag": "CA", "data": authority.root.certificate_pem}
@@ -116,14 +111,12 @@ class IkeClient:
             failure = "authentication"
         # A fragmented request is logged once as a whole, and once per fragment with "EF(".
         requests = [text for text in messages if text.startswith(b"generating IKE_")]
-        self.last_handshake = Handshake(failure, sum(b"EF(" not in text for text in requests))
+        self.round_trip_count = sum(b"EF(" not in text for text in requests)
         return failure
 
     def disconnect(self) -> None:
-        self.charon.terminate_tunnels()
-        wait_until(
-            lambda: not self.charon.list_ike_sas(), "the client has no IKE_SA", interval=0.005
-        )
+        while self.charon.list_ike_sas():
+            self.charon.terminate_tunnels()
 
     def load_connection(
         self,

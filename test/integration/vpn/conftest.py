@@ -4,6 +4,7 @@ from testbed.api import DEV_STORE_COMMAND, Api
 from testbed.deployment import FRANKFURT, TOKYO, TORONTO, Deployment
 from testbed.leaks import LeakMonitor
 from testbed.network import Network
+from testbed.phone import Phone
 
 
 @pytest.fixture(scope="package")
@@ -74,9 +75,15 @@ def connected_client(client, gateway, device):
 
 
 @pytest.fixture
-def leak_monitor(deployment, client):
-    addresses = [gateway.host.ipv4_address for gateway in deployment.gateways]
-    return LeakMonitor(deployment.network.isp, client.host, addresses)
+def phone(network, client):
+    phone = Phone(network, client)
+    yield phone
+    phone.system.close()
+
+
+@pytest.fixture
+def leak_monitor(network, client):
+    return LeakMonitor(network.isp, client.host)
 
 
 @pytest.fixture

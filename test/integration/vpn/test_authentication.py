@@ -8,7 +8,7 @@ from testbed.waiting import wait_until
 
 
 def test_connect_takes_six_round_trips(connected_client):
-    assert connected_client.last_handshake.round_trip_count == 6
+    assert connected_client.round_trip_count == 6
 
 
 def test_stored_credential_connects_while_api_is_stopped(client, gateway, device, stop_api):
