@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { TextButton } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { useConnectionActions, useHomeNotice } from '../../vpn/use-connection';
+
+/** After a lapse the kill switch blocks the store too, so the way out is a free location. */
+export function StoreUnreachable() {
+  const { t } = useTranslation('billing');
+  const { connectTo } = useConnectionActions();
+  const notice = useHomeNotice();
+  const isBlockedByLapse = notice?.kind === 'subscriptionLapsed' && notice.isTrafficBlocked;
+  return (
+    <EmptyState
+      illustration="storeUnreachable"
+      title={t('outcomes.storeUnreachable.title')}
+      message={t(isBlockedByLapse ? 'blockedByKillSwitch' : 'outcomes.storeUnreachable.message')}
+    >
+      {isBlockedByLapse && (
+        <TextButton label={t('useFreeLocation')} onPress={() => connectTo(null)} />
+      )}
+    </EmptyState>
+  );
+}
