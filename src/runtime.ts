@@ -1,6 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { startAliasService, type AliasService } from './aliases/alias-service';
+import { startAnalytics, type Analytics } from './analytics/analytics';
 import { startBackgroundRefresh } from './background-refresh';
 import { EntitlementSchema, getEntitlementQuery } from './billing/entitlement';
 import { watchRoute } from './geoip/route-watcher';
@@ -18,6 +20,8 @@ import { watchReminders } from './vpn/reminders';
 export type Runtime = AppStores & {
   connection: ConnectionController;
   connectionActions: ConnectionActions;
+  aliases: AliasService;
+  analytics: Analytics;
   /**
    * Removes the tunnel and its profile, calls `deleteServerData`, then erases what the device
    * stores, except the language. If a step rejects, the identity is kept, so a retry is possible.
@@ -57,6 +61,8 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   ]);
   const renewCredential = createCredentialRenewer(stores);
   const connection = await startConnectionController(stores, renewCredential);
+  const aliases = await startAliasService(stores);
+  const analytics = await startAnalytics(stores, connection, aliases);
   const appStateSubscription = AppState.addEventListener('change', (appState) =>
     focusManager.setFocused(appState === 'active'),
   );
@@ -64,13 +70,14 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const cleanups = [
     stopPersisting,
     connection.dispose,
+    aliases.dispose,
+    analytics.dispose,
     () => appStateSubscription.remove(),
     services.network.onChange((state) => network.setState(state)),
-    // Before the inputs are watched, so that a cached entitlement is already being refreshed.
-    ...startBackgroundRefresh(stores, connection, renewCredential),
     ...watchConnectionInputs(stores, connection),
     ...watchRoute(stores, connection),
     ...watchReminders(stores, connection),
+    ...startBackgroundRefresh(stores, connection, renewCredential),
     () => queryClient.clear(),
   ];
 
@@ -78,6 +85,8 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     ...stores,
     connection,
     connectionActions: createConnectionActions(stores, connection),
+    aliases,
+    analytics,
     resetDevice: (deleteServerData) => resetDevice(stores, connection, deleteServerData),
     dispose: () => cleanups.forEach((cleanup) => cleanup()),
   };

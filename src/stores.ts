@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 
 import { createApi, type Api } from './api/api-client';
 import { loadIdentityStore, type IdentityStore } from './api/device-identity';
-import { getEntitlementQuery, hasActiveEntitlement } from './billing/entitlement';
+import { getEntitlementQuery, isQueryEntitled } from './billing/entitlement';
 import {
   getDeviceCountryCode,
   resolveSelection,
@@ -68,11 +68,10 @@ export function getLocationSelection({
   queryClient,
   preferences,
 }: AppStores): LocationSelection {
-  const entitlement = queryClient.getQueryData(getEntitlementQuery(api).queryKey);
   return resolveSelection({
     locations: queryClient.getQueryData(getLocationsQuery(api).queryKey) ?? [],
     selectedServerId: preferences.getState().selectedServerId,
-    isEntitled: hasActiveEntitlement(entitlement, Date.now()),
+    isEntitled: isQueryEntitled(queryClient.getQueryState(getEntitlementQuery(api).queryKey)),
     deviceCountryCode: getDeviceCountryCode(),
   });
 }

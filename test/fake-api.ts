@@ -10,7 +10,7 @@ export const API_URL = 'https://api.vpn.example';
 export const CLIENT_ADDRESS = '198.51.100.23';
 
 type Handler = (request: Request) => Response | Promise<Response>;
-type RecordedRequest = { route: string; headers: Headers; isOnNewConnection: boolean };
+type RecordedRequest = { route: string; url: string; headers: Headers; isOnNewConnection: boolean };
 
 export function respondWithJson(body: unknown, status = 200, headers = {}): Response {
   return new Response(JSON.stringify(body), { status, headers });
@@ -131,7 +131,7 @@ export class FakeApi {
     isOnNewConnection: boolean,
   ): Promise<Response> {
     const route = `${request.method} ${new URL(request.url).pathname}`;
-    this.requests.push({ route, headers: request.headers, isOnNewConnection });
+    this.requests.push({ route, url: request.url, headers: request.headers, isOnNewConnection });
     const handler =
       this.interceptor ?? this.handlers[route] ?? this.handlers[route.replace(/[^/]+$/, '*')];
     return new Promise((resolve, reject) => {

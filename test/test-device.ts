@@ -11,10 +11,6 @@ import { FakeNetworkService, FakeNotificationService, FakeSecureStorage } from '
 import { FakeVpnService, HANDSHAKE_MS } from './fake-vpn-service';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('crypto').randomUUID() }));
-jest.mock('expo-localization', () => {
-  const locales = [{ languageTag: 'en-US', regionCode: 'US' }];
-  return { getLocales: () => locales, useLocales: () => locales };
-});
 
 export type DeviceOptions = {
   platform?: string;

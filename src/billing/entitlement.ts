@@ -1,4 +1,4 @@
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryState } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 
@@ -30,4 +30,15 @@ export function getEntitlementQuery(api: Api) {
 export function hasActiveEntitlement(entitlement: Entitlement | undefined, now: number): boolean {
   if (!entitlement?.active) return false;
   return now - Date.parse(entitlement.checkedAt) <= CACHE_LIFETIME_MS;
+}
+
+type EntitlementQueryState = Pick<
+  QueryState<Entitlement>,
+  'data' | 'dataUpdatedAt' | 'errorUpdatedAt'
+>;
+
+/** Judges the cache's age as of the last refresh, so it expires only when a refresh has failed. */
+export function isQueryEntitled(query: EntitlementQueryState | undefined): boolean {
+  if (!query) return false;
+  return hasActiveEntitlement(query.data, Math.max(query.dataUpdatedAt, query.errorUpdatedAt));
 }

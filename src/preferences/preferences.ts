@@ -17,7 +17,6 @@ const PreferencesSchema = v.object({
   favouriteLocationIds: v.fallback(v.array(v.string()), []),
   blockTrackers: v.fallback(v.boolean(), false),
   analyticsEnabled: v.fallback(v.boolean(), false),
-  lastAliasDestination: v.fallback(v.string(), ''),
 });
 
 export type Preferences = v.InferOutput<typeof PreferencesSchema>;

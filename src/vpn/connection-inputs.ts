@@ -45,14 +45,14 @@ export function watchConnectionInputs(
   function handleServerData(): void {
     updateLocation();
     const { location } = store.getState();
-    const { data, isFetching } = entitlement.getCurrentResult();
-    // An entitlement that is unknown, or old and about to be refreshed, must not end a session.
-    if (!location || !data || isFetching) return;
+    // An unknown entitlement must not end a session.
+    if (!location || !entitlement.getCurrentResult().data) return;
     const isLocked = isLocationLocked(location, getLocationSelection(stores).isEntitled);
     dispatch({ type: 'accessChecked', isLocked });
   }
 
-  updateLocation();
+  handleServerData();
+  // Repairs the profile if the app was closed during an operation.
   dispatch({ type: 'settingsChanged', needsRestart: false });
 
   return [

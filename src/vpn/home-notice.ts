@@ -34,7 +34,7 @@ const NOTICE_ACTIONS = {
   credentialUnavailable: ['disconnect'],
   system: ['disconnect'],
   settingsNotApplied: ['applySettings'],
-  killSwitchBlocking: [],
+  killSwitchBlocking: ['pause'],
   /** The tunnel is up, and the API saw an address that is not one of our exits. */
   exitMismatch: ['chooseLocation'],
   locationsUnavailable: ['reloadLocations'],
@@ -77,9 +77,7 @@ function getNoticeKind(inputs: NoticeInputs): NoticeKind | null {
   if (connection.intent === 'pause') return 'paused';
   if (network.type === 'none') return 'offline';
   if (error === 'renewalBlocked' && needsSystemLockdown) return 'renewalBlockedByLockdown';
-  if (error === 'unreachable' && isBlocked && network.type === 'wifi') {
-    return 'possibleCaptivePortal';
-  }
+  if (error === 'unreachable' && network.type === 'wifi') return 'possibleCaptivePortal';
   if (error) return error;
   if (connection.isProfileOutdated) return 'settingsNotApplied';
   // An ordinary connect takes a second; a notice would only flash.

@@ -20,13 +20,14 @@ export function watchReminders(stores: AppStores, { store }: ConnectionControlle
   async function updateReminders(): Promise<void> {
     const { credential } = stores.credentialStore.getState();
     const warnAt = credential && Date.parse(credential.expiresAt) - millisecondsInWeek;
-    await Promise.all([
+    // Scheduling can be refused without permission; it is repeated once that is granted.
+    await Promise.allSettled([
       setReminder('pauseEnded', vpn.resumesInBackground ? null : store.getState().pausedUntil),
       setReminder('credentialExpiring', warnAt),
     ]);
   }
 
-  /** The system shows its dialog once; later calls return the stored answer. */
+  /** The system stops showing its dialog once the user has decided. */
   async function requestPermissionAndUpdate(): Promise<void> {
     await updateReminders();
     if (await notifications.requestPermission()) await updateReminders();

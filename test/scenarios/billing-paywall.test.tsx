@@ -1,0 +1,273 @@
+import { screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { PRODUCT_IDS } from '../../src/billing/billing-service';
+import { getEntitlementQuery } from '../../src/billing/entitlement';
+import { API_URL, respondWithError, respondWithJson, respondWithPortalPage } from '../fake-api';
+import { HANDSHAKE_MS } from '../fake-vpn-service';
+import { PARIS } from '../locations';
+import {
+  applyChange,
+  chooseLocation,
+  elapse,
+  expectNoText,
+  expectStatus,
+  expectText,
+  press,
+  pressConnectButton,
+  renderApp,
+} from '../render-app';
+import { acceptReceipts, createStoreDevice, SUBMIT_RECEIPT } from '../store-device';
+
+jest.mock('expo-web-browser');
+
+let device;
+let billing;
+
+beforeEach(async () => {
+  ({ device, billing } = await createStoreDevice());
+});
+
+const neverResolve = () => new Promise(() => {});
+const getButton = (name) => screen.getByRole('button', { name });
+
+async function openPaywall() {
+  await renderApp(device);
+  await press(/^Free plan/);
+}
+
+async function openPaywallForParis() {
+  await renderApp(device);
+  await chooseLocation('Paris');
+  await pressConnectButton();
+}
+
+async function expectConnectionToParis() {
+  await elapse(HANDSHAKE_MS);
+  expectStatus('Connected');
+  expect(device.vpn.getRoute().hostname).toBe(PARIS.hostname);
+}
+
+describe('offer', () => {
+  it('shows the store prices, the saving and the renewal terms', async () => {
+    await openPaywall();
+
+    const yearly = screen.getByRole('radio', { checked: true });
+    expect(yearly).toHaveTextContent('YearlySave 50%$5.00 a month$59.99');
+    expectText('$59.99 a year. Renews until you cancel in the store.');
+  });
+
+  it('buys the selected plan', async () => {
+    const purchase = jest.spyOn(billing, 'purchase');
+    await openPaywall();
+
+    await press(/Monthly/, 'radio');
+    await press('Subscribe');
+
+    expect(purchase).toHaveBeenCalledWith(PRODUCT_IDS.monthly);
+  });
+
+  it.each([
+    ['reason=location&locationId=fr-paris', 'Unlock Paris and every other location.'],
+    ['reason=alias', 'Hidden Email is part of Plus.'],
+    ['reason=lapse', 'Your plan has ended. Renew to reconnect.'],
+    ['reason=location&locationId=unknown', 'More places, and more privacy.'],
+  ])('names what opened it for %s', async (query, text) => {
+    await renderApp(device, `/paywall?${query}`);
+
+    expectText(text);
+  });
+
+  it.each([
+    ['Terms', '/terms'],
+    ['Privacy', '/privacy'],
+  ])('opens %s', async (name, path) => {
+    await openPaywall();
+
+    await press(name, 'link');
+
+    expect(openBrowserAsync).toHaveBeenLastCalledWith(API_URL + path);
+  });
+});
+
+describe('states', () => {
+  it('disables Subscribe while the prices load', async () => {
+    billing.waitForStore = neverResolve;
+
+    await openPaywall();
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(getButton('Subscribe')).toBeDisabled();
+  });
+
+  it('allows no second operation during a purchase', async () => {
+    await openPaywall();
+    billing.waitForStore = neverResolve;
+
+    await press('Subscribe');
+
+    expect(getButton('Completing purchase')).toBeDisabled();
+    expect(getButton('Restore')).toBeDisabled();
+  });
+
+  it('returns to the offer after a cancel', async () => {
+    billing.purchaseOutcome = 'cancelled';
+    await openPaywall();
+
+    await press('Subscribe');
+
+    expect(getButton('Subscribe')).toBeEnabled();
+    expectNoText("The purchase didn't go through");
+  });
+
+  it.each([
+    ['pending', 'Waiting for the payment'],
+    ['failed', "The purchase didn't go through"],
+  ])('explains a %s purchase', async (outcome, title) => {
+    billing.purchaseOutcome = outcome;
+    await openPaywall();
+
+    await press('Subscribe');
+
+    expectText(title);
+  });
+
+  it('explains a receipt that the server refuses', async () => {
+    device.api.handlers[SUBMIT_RECEIPT] = () => respondWithError(422, 'invalid_receipt');
+    await openPaywall();
+
+    await press('Subscribe');
+
+    expectText("We couldn't verify this purchase");
+  });
+
+  it('offers to activate a purchase that did not reach the server', async () => {
+    device.api.handlers[SUBMIT_RECEIPT] = respondWithPortalPage;
+    await openPaywall();
+    await press('Subscribe');
+    expectText('Paid, but not active yet');
+    acceptReceipts(device);
+
+    await press('Activate Plus');
+
+    expect(getButton(/^Plus plan/)).toBeOnTheScreen();
+  });
+
+  it('offers Retry while the store is unreachable', async () => {
+    billing.isReachable = false;
+    await openPaywall();
+    expectText("Can't reach the store");
+    billing.isReachable = true;
+
+    await press('Retry');
+
+    expect(getButton('Subscribe')).toBeEnabled();
+  });
+
+  it('says when there is nothing to restore', async () => {
+    await openPaywall();
+
+    await press('Restore');
+
+    expectText('Nothing to restore');
+  });
+
+  it('says when the restored plan has ended', async () => {
+    device.api.handlers[SUBMIT_RECEIPT] = () => respondWithJson(device.api.getEntitlement());
+    await openPaywall();
+    billing.addTransaction(PRODUCT_IDS.yearly);
+
+    await press('Restore');
+
+    expectText('Your plan has ended');
+  });
+
+  it('stays open when the server contradicts an active cached entitlement', async () => {
+    ({ device } = await createStoreDevice({ isSubscribed: true }));
+    device.api.isSubscribed = false;
+
+    await renderApp(device, '/paywall?reason=alias');
+
+    expect(getButton('Subscribe')).toBeEnabled();
+  });
+});
+
+describe('resuming', () => {
+  it('connects to the location after a purchase', async () => {
+    await openPaywallForParis();
+
+    await press('Subscribe');
+
+    await expectConnectionToParis();
+  });
+
+  it('connects to the location after a restore', async () => {
+    await openPaywallForParis();
+    billing.addTransaction(PRODUCT_IDS.yearly);
+
+    await press('Restore');
+
+    await expectConnectionToParis();
+  });
+
+  it('connects to the location when a pending purchase completes', async () => {
+    billing.purchaseOutcome = 'pending';
+    await openPaywallForParis();
+    await press('Subscribe');
+
+    await applyChange(() => billing.completePendingPurchase());
+
+    await expectConnectionToParis();
+  });
+
+  it('only activates the plan when a pending purchase completes after Close', async () => {
+    billing.purchaseOutcome = 'pending';
+    await openPaywallForParis();
+    await press('Subscribe');
+    await press('Close');
+
+    await applyChange(() => billing.completePendingPurchase());
+
+    expect(getButton(/^Plus plan/)).toBeOnTheScreen();
+    expectStatus('Disconnected');
+  });
+
+  it('opens New alias after a purchase', async () => {
+    await renderApp(device, '/paywall?reason=alias');
+
+    await press('Subscribe');
+
+    expect(screen.getByRole('heading', { name: 'New alias' })).toBeOnTheScreen();
+  });
+});
+
+describe('after a lapse on a premium location', () => {
+  beforeEach(async () => {
+    ({ device, billing } = await createStoreDevice({
+      isSubscribed: true,
+      preferences: { selectedServerId: PARIS.id },
+    }));
+    billing.waitForStore = async () => {
+      billing.isReachable = device.vpn.getRoute().via !== 'none';
+    };
+    await device.connect();
+    device.api.isSubscribed = false;
+    const { api, queryClient } = device.runtime;
+    await queryClient.prefetchQuery({ ...getEntitlementQuery(api), staleTime: 0 });
+    await renderApp(device);
+    await elapse(HANDSHAKE_MS);
+    await press(/^Renew/);
+  });
+
+  it('names the kill switch as the reason why the store is unreachable', () => {
+    expectText(/^The kill switch is blocking your traffic\. Connect to a free location/);
+  });
+
+  it('loads the prices once a free location is connected', async () => {
+    await press('Use a free location');
+    await elapse(HANDSHAKE_MS);
+    await elapse();
+
+    expect(getButton('Subscribe')).toBeEnabled();
+  });
+});

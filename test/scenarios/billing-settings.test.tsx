@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+
+import { PRODUCT_IDS } from '../../src/billing/billing-service';
+import { expectText, press, renderApp } from '../render-app';
+import { createStoreDevice } from '../store-device';
+
+async function openSettings(options = {}) {
+  const { device, billing } = await createStoreDevice(options);
+  await renderApp(device, '/settings');
+  return billing;
+}
+
+it('shows the renewal date to a subscriber', async () => {
+  await openSettings({ isSubscribed: true });
+
+  // The day depends on the time zone.
+  expectText(/^Renews (March 31|April 1), 2030$/);
+});
+
+it("opens the store's subscription page on Manage", async () => {
+  const manage = jest.spyOn(await openSettings({ isSubscribed: true }), 'manage');
+
+  await press(/Manage/);
+
+  expect(manage).toHaveBeenCalledTimes(1);
+});
+
+it("says when the store's subscription page does not open", async () => {
+  const billing = await openSettings({ isSubscribed: true });
+  billing.isReachable = false;
+
+  await press(/Manage/);
+
+  expectText("Can't reach the store");
+});
+
+it('opens the Paywall on Upgrade', async () => {
+  await openSettings();
+
+  await press(/Upgrade/);
+
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+});
+
+it('restores a subscription', async () => {
+  const billing = await openSettings();
+  billing.addTransaction(PRODUCT_IDS.yearly);
+
+  await press('Restore purchases');
+
+  expectText('Duskway Plus');
+});
+
+it('says when there is nothing to restore', async () => {
+  await openSettings();
+
+  await press('Restore purchases');
+
+  expectText('Nothing to restore');
+});
