@@ -1,6 +1,9 @@
 import { Stack } from 'expo-router';
 import { Platform } from 'react-native';
 
+import { useScreenViewCounts } from '../analytics/use-analytics';
+import { useSubscriptionSync } from '../billing/use-subscription-sync';
+
 const SHEET_OPTIONS = {
   presentation: Platform.OS === 'ios' ? 'formSheet' : 'modal',
   animation: Platform.OS === 'ios' ? 'default' : 'slide_from_bottom',
@@ -9,10 +12,14 @@ const SHEET_OPTIONS = {
 
 /** Every screen after onboarding. */
 export function MainLayout() {
+  useSubscriptionSync();
+  useScreenViewCounts();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />
       <Stack.Screen name="locations" options={SHEET_OPTIONS} />
+      <Stack.Screen name="new-alias" options={SHEET_OPTIONS} />
+      <Stack.Screen name="paywall" options={SHEET_OPTIONS} />
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { getDirection } from '../i18n/languages';
 import { useLanguage } from '../i18n/use-language';
@@ -23,18 +24,20 @@ export function RootLayout() {
   return (
     <GestureHandlerRootView style={[layout.screen, { direction }]}>
       <StatusBar style="light" />
-      <LocaleProvider direction={direction}>
-        <ThemeProvider value={NAVIGATION_THEME}>
-          <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-            <Stack.Protected guard={isOnboardingDone}>
-              <Stack.Screen name="(main)" />
-            </Stack.Protected>
-            <Stack.Protected guard={!isOnboardingDone}>
-              <Stack.Screen name="onboarding" />
-            </Stack.Protected>
-          </Stack>
-        </ThemeProvider>
-      </LocaleProvider>
+      <SafeAreaProvider>
+        <LocaleProvider direction={direction}>
+          <ThemeProvider value={NAVIGATION_THEME}>
+            <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+              <Stack.Protected guard={isOnboardingDone}>
+                <Stack.Screen name="(main)" />
+              </Stack.Protected>
+              <Stack.Protected guard={!isOnboardingDone}>
+                <Stack.Screen name="onboarding" />
+              </Stack.Protected>
+            </Stack>
+          </ThemeProvider>
+        </LocaleProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useCrashReport } from '../../analytics/use-analytics';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { layout } from '../../ui/layout';
@@ -21,7 +22,8 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }) {
   );
 }
 
-export function RouteErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function RouteErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  useCrashReport(error);
   return <CrashScreen onRetry={retry} />;
 }
 

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAliases } from '../../aliases/use-aliases';
 import { PROTECTION_STYLES } from '../../components/protection-style';
 import { useGeoIp } from '../../geoip/use-geoip';
 import { Icon } from '../../ui/icon';
@@ -48,12 +50,27 @@ function GeoIpTile() {
   );
 }
 
+function AliasesTile() {
+  const { t } = useTranslation(['home', 'aliases']);
+  const count = useAliases().aliases?.length;
+
+  function getValue(): string {
+    if (count === undefined) return t('aliases.unknown');
+    return count === 0 ? t('aliases.none') : t('aliases:count', { count });
+  }
+
+  return <Tile icon={AtSign} title={t('aliases:title')} value={getValue()} href="/aliases" />;
+}
+
 export function ToolTiles() {
   const isStacked = useIsLargeText();
   return (
     <View style={[styles.tiles, !isStacked && styles.sideBySide]}>
       <View style={!isStacked && styles.half}>
         <GeoIpTile />
+      </View>
+      <View style={!isStacked && styles.half}>
+        <AliasesTile />
       </View>
     </View>
   );

@@ -11,6 +11,7 @@ import { usePreferences } from '../../preferences/use-preferences';
 import { Group } from '../../ui/group';
 import { LinkRow, Row } from '../../ui/row';
 import { Screen, ScreenContent } from '../../ui/screen';
+import { PlanGroup } from './plan-group';
 import { ProtectionGroup } from './protection-group';
 
 export function SettingsScreen() {
@@ -19,6 +20,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t('title')}>
       <ScreenContent>
+        <PlanGroup />
         <ProtectionGroup />
         <Group title={t('privacy')} footer={t('privacySummary')}>
           <LinkRow
