@@ -18,7 +18,7 @@ import typer
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from duskway.mail.outcomes import ACCEPTED_REPLY
-from duskway.mail.server import LISTEN_ADDRESS, get_port, run_forwarder
+from duskway.mail.server import LISTEN_ADDRESS, ForwarderPorts, get_port, run_forwarder
 from duskway.mail.settings import ForwarderSettings
 from duskway.mail.smtp_protocol import BlockReadingSmtp
 from duskway.settings import load_settings
@@ -45,7 +45,7 @@ def format_delivery(recipients: list[str], content: bytes) -> str:
 
 
 @asynccontextmanager
-async def run_mail_services() -> AsyncIterator[None]:
+async def run_mail_services() -> AsyncIterator[ForwarderPorts]:
     """Run the forwarder. Without SMTP_RELAY_URL, also run the sink and set the variable to it."""
     async with AsyncExitStack() as stack:
         if not os.environ.get("SMTP_RELAY_URL"):
@@ -58,8 +58,7 @@ async def run_mail_services() -> AsyncIterator[None]:
             os.environ["SMTP_RELAY_URL"] = f"smtp://{LISTEN_ADDRESS}:{get_port(sink)}"
         # Only Postfix uses the policy port, and a fixed one would block a second dev server.
         os.environ.setdefault("MAIL_POLICY_PORT", "0")
-        await stack.enter_async_context(run_forwarder(load_settings(ForwarderSettings)))
-        yield
+        yield await stack.enter_async_context(run_forwarder(load_settings(ForwarderSettings)))
 
 
 def send_test_mail(

@@ -12,6 +12,7 @@ from prometheus_client.parser import text_string_to_metric_families
 from mail.provider import (
     DKIM_SELECTOR,
     DMARC_POLICIES,
+    SMTP_PORT,
     DkimKey,
     Provider,
     connect_smtp,
@@ -27,10 +28,10 @@ from testbed.waiting import wait_until
 DEPLOY_DIRECTORY = REPOSITORY_ROOT / "deploy/mail"
 FORWARDER_UNIT = DEPLOY_DIRECTORY / "etc/systemd/system/duskway-forwarder.service"
 HOSTNAME = f"mail.{ALIAS_DOMAIN}"
+FORWARDER_PORT = 2525
 RELAY_PORT = 10025
 POLICY_PORT = 10040
 METRICS_PORT = 9125
-MILTER_PORTS = {"opendkim": 8891, "opendmarc": 8893}
 MAX_TXT_STRING_LENGTH = 255
 
 
@@ -51,10 +52,8 @@ class MailHost:
 
         self._install_files()
         self._start_resolver()
-        for name, port in MILTER_PORTS.items():
-            host.run("install", "--directory", f"--owner={name}", f"/run/{name}")
-            host.start(name, name, "-f")
-            host.wait_for_port(port)
+        self._start_milter("opendkim")
+        self._start_milter("opendmarc")
         host.run("postconf", f"mynetworks = 127.0.0.1 {api.host.ipv4_address}")
         host.run("postfix", "check")
         self.postfix = host.start("postfix", "/usr/lib/postfix/sbin/master", "-s")
@@ -72,6 +71,19 @@ class MailHost:
     def wait_until_ready(self) -> None:
         self.host.wait_for_port(RELAY_PORT)
         self.host.wait_for_port(POLICY_PORT)
+
+    def restart_forwarder(self) -> None:
+        self.forwarder.kill()
+        self.forwarder.start()
+        self.wait_until_ready()
+
+    def restart_postfix(self) -> None:
+        self.postfix.kill()
+        # The master's killed children hold its listening sockets a little longer than it does.
+        listeners = ["ss", "-Hltn", f"sport = :{SMTP_PORT} or sport = :{RELAY_PORT}"]
+        wait_until(lambda: not self.host.run(*listeners).stdout, "Postfix's ports are free")
+        self.postfix.start()
+        self.wait_until_ready()
 
     def register_subscriber(self) -> dict[str, str]:
         """Return the headers of a new device with an active subscription."""
@@ -150,6 +162,13 @@ class MailHost:
         lineage = f"/etc/letsencrypt/live/{HOSTNAME}"
         host.write_file(f"{lineage}/fullchain.pem", identity.certificate_pem)
         host.write_file(f"{lineage}/privkey.pem", serialize_private_key(identity.key).decode())
+
+    def _start_milter(self, name: str) -> None:
+        host = self.host
+        host.run("usermod", "--append", "--groups", name, "postfix")
+        host.run("install", "--directory", f"--owner={name}", f"/run/{name}")
+        host.start(name, name, "-f")
+        wait_until(host.get_path(f"/run/{name}/{name}.sock").exists, f"{name} listens")
 
     def _start_resolver(self) -> None:
         provider = self.provider

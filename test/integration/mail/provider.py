@@ -1,12 +1,8 @@
 """The rest of the mail world: one host that sends and receives for several domains."""
 
 import base64
-import email
-import email.policy
 import smtplib
 import socket
-from dataclasses import dataclass
-from email.message import EmailMessage
 
 import dkim
 from aiosmtpd.controller import Controller
@@ -16,6 +12,7 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 
 from testbed.host import Host
 from testbed.waiting import wait_until
+from tests.mail.delivery import Delivery
 
 SMTP_PORT = 25
 DKIM_SELECTOR = "duskway"
@@ -49,21 +46,6 @@ class DkimKey:
     def sign_message(self, content: bytes, domain: str) -> bytes:
         signature: bytes = dkim.sign(content, DKIM_SELECTOR.encode(), domain.encode(), self.pem)
         return signature + content
-
-
-@dataclass(frozen=True)
-class Delivery:
-    sender: str
-    recipient: str
-    content: bytes
-
-    @property
-    def message(self) -> EmailMessage:
-        return email.message_from_bytes(self.content, policy=email.policy.default)
-
-    @property
-    def body(self) -> bytes:
-        return self.content.partition(b"\r\n\r\n")[2]
 
 
 class LongLineSmtp(SMTP):

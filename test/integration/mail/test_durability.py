@@ -20,22 +20,11 @@ def send_until_accepted(mail_host, alias, number):
     wait_until(send_message, f"message {number} is accepted", ignored_errors=(OSError,))
 
 
-def restart_forwarder(mail_host):
-    mail_host.forwarder.kill()
-    mail_host.forwarder.start()
-
-
-def restart_postgres(mail_host):
-    postgres = mail_host.api.postgres
+def restart_postgres(postgres):
     # SIGQUIT is PostgreSQL's immediate shutdown, which needs crash recovery.
     postgres.process.stop(signal.SIGQUIT)
     postgres.process.start()
     postgres.wait_until_ready()
-
-
-def restart_postfix(mail_host):
-    mail_host.postfix.kill()
-    mail_host.postfix.start()
 
 
 def test_no_accepted_message_is_lost_while_every_part_restarts(mail_host, provider, owner):
@@ -46,7 +35,12 @@ def test_no_accepted_message_is_lost_while_every_part_restarts(mail_host, provid
         mail_host.drain_queue()
         return get_delivered_numbers() == set(range(MESSAGE_COUNT))
 
-    restarts = [restart_forwarder, restart_postgres, restart_postfix, restart_forwarder]
+    restarts = [
+        mail_host.restart_forwarder,
+        lambda: restart_postgres(mail_host.api.postgres),
+        mail_host.restart_postfix,
+        mail_host.restart_forwarder,
+    ]
     batch_size = MESSAGE_COUNT // len(restarts)
     with ThreadPoolExecutor(SENDER_COUNT) as senders:
         for index, restart in enumerate(restarts):
@@ -57,7 +51,7 @@ def test_no_accepted_message_is_lost_while_every_part_restarts(mail_host, provid
             ]
             # The rest of the batch is in flight during the restart.
             sends[batch_size // 4].result()
-            restart(mail_host)
+            restart()
             for send in sends:
                 send.result()
 

@@ -8,14 +8,10 @@ def build_reply(owner, forwarded, headers=None, body=b"Thanks\r\n"):
     return build_message(reply_headers | (headers or {}), body)
 
 
-def get_addresses(delivery, *names):
-    return [entry.addr_spec for name in names for entry in delivery.message[name].addresses]
-
-
 def test_reply_arrives_signed_and_without_the_destination(mail_host, provider, owner, forward):
     forwarded = forward({})
     reply = build_reply(owner, forwarded, {"Message-ID": "<1@inbox.example>"})
-    mail_host.send_mail(owner.destination, get_addresses(forwarded, "From"), reply)
+    mail_host.send_mail(owner.destination, forwarded.get_addresses("From"), reply)
     delivery = provider.wait_for_delivery(AUTHOR)
     assert mail_host.verify_dkim(delivery.content)
     assert (delivery.sender, delivery.message["From"]) == (owner.alias, owner.alias)
@@ -26,7 +22,7 @@ def test_reply_arrives_signed_and_without_the_destination(mail_host, provider, o
 def test_reply_all_reaches_each_outsider(mail_host, provider, owner, forward):
     outsiders = ["bob@sender.example", "list+a=b@sender.example"]
     forwarded = forward({"Cc": ", ".join(outsiders)})
-    recipients = get_addresses(forwarded, "From", "To", "Cc")
+    recipients = forwarded.get_addresses("From", "To", "Cc")
     reply = build_reply(owner, forwarded, {"Cc": ", ".join(recipients[1:])})
     mail_host.send_mail(owner.destination, recipients, reply)
     for address in (AUTHOR, *outsiders):
@@ -37,7 +33,7 @@ def test_owner_is_told_why_a_revealing_reply_was_refused(mail_host, provider, ow
     forwarded = forward({})
     body = encode_base64_body(f"> To: {owner.destination}".encode())
     reply = build_reply(owner, forwarded, {"Content-Transfer-Encoding": "base64"}, body)
-    mail_host.send_mail(owner.destination, get_addresses(forwarded, "From"), reply)
+    mail_host.send_mail(owner.destination, forwarded.get_addresses("From"), reply)
     bounce = provider.wait_for_delivery(owner.destination, b"Undelivered")
     assert b"contains your real address" in b" ".join(bounce.body.split())
     assert mail_host.verify_dkim(bounce.content)
@@ -49,7 +45,7 @@ def test_forged_authentication_result_does_not_authorize_a_reply(mail_host, prov
     destination = "jane@operator.example"
     alias = mail_host.create_alias(mail_host.register_subscriber(), destination)["alias"]
     mail_host.send_mail(AUTHOR, [alias], build_message({}))
-    recipients = get_addresses(provider.wait_for_delivery(destination), "From")
+    recipients = provider.wait_for_delivery(destination).get_addresses("From")
     result = f"{ALIAS_DOMAIN}; dmarc=pass (p=none dis=none) header.from=operator.example"
     forgery = build_message({"Authentication-Results": result, "From": destination})
     with mail_host.expect_outcome("not_owner"):
@@ -59,6 +55,6 @@ def test_forged_authentication_result_does_not_authorize_a_reply(mail_host, prov
 
 def test_bounce_of_a_reply_reaches_the_owner(mail_host, provider, owner, forward):
     forwarded = forward({"Reply-To": f"{CLOSED_PREFIX}@sender.example"})
-    recipients = get_addresses(forwarded, "Reply-To")
+    recipients = forwarded.get_addresses("Reply-To")
     mail_host.send_mail(owner.destination, recipients, build_reply(owner, forwarded))
     assert b"no such user" in provider.wait_for_delivery(owner.destination, b"Undelivered").body

@@ -8,7 +8,8 @@ from email_validator import EmailNotValidError, validate_email
 
 from duskway.errors import ApiError
 
-BRACKETED_ADDRESS = re.compile(r"[^<>]*<([^<>]*)>")
+# A separator after an "@" in the name means a list of addresses, which is left to fail validation.
+BRACKETED_ADDRESS = re.compile(r"[^<>@]*(?:@[^<>@,;]*)?<([^<>]*)>")
 MAILTO_LINK = re.compile(r"mailto:([^?]*)(?:\?.*)?", re.IGNORECASE)
 SURROUNDING_PUNCTUATION = '.,;"“”«»()'
 

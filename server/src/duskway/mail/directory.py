@@ -1,31 +1,37 @@
-"""Resolves the addresses of the alias domain."""
+"""Resolves the addresses of the alias domain.
+
+Each message needs three lookups. They use asyncpg directly, because through SQLAlchemy they take
+almost half of the forwarder's time.
+"""
 
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from sqlalchemy import ARRAY, Text, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+import asyncpg
 
 from duskway.aliases.keyring import Keyring
-from duskway.aliases.models import Alias, ReverseAlias
+from duskway.database import CONNECT_TIMEOUT_SECONDS
 from duskway.mail.return_path import RETURN_PATH_PREFIX, verify_return_path
 
 REVERSE_PREFIX = "r-"
 MAX_REVERSE_ALIAS_COUNT = 1000
+POOL_SIZE = 5
+QUERY_TIMEOUT_SECONDS = 10
 
-# Built once: constructing a statement costs more than running it.
-ALIAS_COLUMNS = select(Alias.name, Alias.encrypted_destination, Alias.enabled)
-SELECT_ALIAS = ALIAS_COLUMNS.where(Alias.name == bindparam("name"))
-SELECT_REVERSE_ALIAS = (
-    ALIAS_COLUMNS.add_columns(ReverseAlias.encrypted_correspondent)
-    .join(ReverseAlias)
-    .where(ReverseAlias.token == bindparam("token"))
-)
-SELECT_CORRESPONDENTS = select(ReverseAlias.token, ReverseAlias.encrypted_correspondent).where(
-    ReverseAlias.token == any_(bindparam("tokens", type_=ARRAY(Text))),
-    ReverseAlias.alias_name == bindparam("name"),
-)
+SELECT_ALIAS = "SELECT name, encrypted_destination, enabled FROM aliases WHERE name = $1"
+LOCK_ALIAS = f"{SELECT_ALIAS} FOR NO KEY UPDATE"
+SELECT_REVERSE_ALIAS = """
+    SELECT name, encrypted_destination, enabled, encrypted_correspondent
+    FROM reverse_aliases JOIN aliases ON name = alias_name WHERE token = $1
+"""
+SELECT_CORRESPONDENTS = """
+    SELECT token, encrypted_correspondent FROM reverse_aliases
+    WHERE alias_name = $1 AND token = ANY($2)
+"""
+COUNT_REVERSE_ALIASES = "SELECT count(*) FROM reverse_aliases WHERE alias_name = $1"
+INSERT_REVERSE_ALIAS = """
+    INSERT INTO reverse_aliases (alias_name, token, encrypted_correspondent) VALUES ($1, $2, $3)
+"""
 
 
 @dataclass(frozen=True, slots=True)
@@ -50,13 +56,27 @@ class BounceRoute:
 Route = AliasRoute | ReplyRoute | BounceRoute
 
 
+def create_pool(database_url: str) -> asyncpg.Pool:
+    """Return a pool that connects on demand, so the forwarder starts while PostgreSQL is down."""
+
+    async def skip_reset(connection: asyncpg.Connection) -> None:
+        """No query changes session state, so the default reset would only add a round trip."""
+
+    return asyncpg.create_pool(
+        database_url,
+        min_size=0,
+        max_size=POOL_SIZE,
+        timeout=CONNECT_TIMEOUT_SECONDS,
+        command_timeout=QUERY_TIMEOUT_SECONDS,
+        reset=skip_reset,
+    )
+
+
 class Directory:
     """Nothing is cached, so disabling or deleting an alias applies to the next message."""
 
-    def __init__(self, engine: AsyncEngine, keyring: Keyring, alias_domain: str) -> None:
-        self._engine = engine
-        # Saves the BEGIN and ROLLBACK round trips of each lookup.
-        self._reader = engine.execution_options(isolation_level="AUTOCOMMIT")
+    def __init__(self, pool: asyncpg.Pool, keyring: Keyring, alias_domain: str) -> None:
+        self._pool = pool
         self._keyring = keyring
         self._domain = alias_domain
 
@@ -67,17 +87,16 @@ class Directory:
         if local_part.startswith(RETURN_PATH_PREFIX):
             return BounceRoute() if verify_return_path(self._keyring, local_part, domain) else None
 
-        async with self._reader.connect() as connection:
-            if token := self.get_reverse_token(address):
-                row = (await connection.execute(SELECT_REVERSE_ALIAS, {"token": token})).first()
-            else:
-                row = (await connection.execute(SELECT_ALIAS, {"name": local_part})).first()
+        if token := self.get_reverse_token(address):
+            row = await self._pool.fetchrow(SELECT_REVERSE_ALIAS, token)
+        else:
+            row = await self._pool.fetchrow(SELECT_ALIAS, local_part)
         if row is None:
             return None
-        destination = self._keyring.decrypt_text(row.encrypted_destination)
-        alias = AliasRoute(row.name, f"{row.name}@{domain}", destination, row.enabled)
+        destination = self._keyring.decrypt_text(row["encrypted_destination"])
+        alias = AliasRoute(row["name"], f"{row['name']}@{domain}", destination, row["enabled"])
         if token:
-            return ReplyRoute(alias, self._keyring.decrypt_text(row.encrypted_correspondent))
+            return ReplyRoute(alias, self._keyring.decrypt_text(row["encrypted_correspondent"]))
         return alias
 
     def get_reverse_token(self, address: str) -> str | None:
@@ -90,11 +109,10 @@ class Directory:
     ) -> dict[str, str]:
         """Map those of `addresses` that are reverse aliases of `alias` to their correspondents."""
         tokens = [token for token in map(self.get_reverse_token, addresses) if token]
-        async with self._reader.connect() as connection:
-            stored = await select_correspondents(connection, alias.name, tokens)
+        rows = await self._pool.fetch(SELECT_CORRESPONDENTS, alias.name, tokens)
         return {
             self._build_reverse_address(token): self._keyring.decrypt_text(encrypted)
-            for token, encrypted in stored.items()
+            for token, encrypted in rows
         }
 
     async def assign_reverse_addresses(
@@ -105,41 +123,30 @@ class Directory:
             self._keyring.build_token("reverse-alias", alias.name, address): address
             for address in correspondents
         }
-        async with self._reader.connect() as connection:
-            tokens = set(await select_correspondents(connection, alias.name, by_token))
+        rows = await self._pool.fetch(SELECT_CORRESPONDENTS, alias.name, list(by_token))
+        tokens = [row["token"] for row in rows]
         if len(tokens) < len(by_token):
             tokens = await self._create_reverse_aliases(alias.name, by_token)
         return {by_token[token]: self._build_reverse_address(token) for token in tokens}
 
-    async def _create_reverse_aliases(self, alias_name: str, by_token: dict[str, str]) -> set[str]:
-        async with self._engine.begin() as connection:
+    async def _create_reverse_aliases(self, alias_name: str, by_token: dict[str, str]) -> list[str]:
+        async with self._pool.acquire() as connection, connection.transaction():
             # The lock makes the limit hold for concurrent messages.
-            lock = SELECT_ALIAS.with_for_update(key_share=True)
-            if await connection.scalar(lock, {"name": alias_name}) is None:
-                return set()
-            stored = await select_correspondents(connection, alias_name, by_token)
-            count_query = select(func.count()).where(ReverseAlias.alias_name == alias_name)
-            free_count = MAX_REVERSE_ALIAS_COUNT - (await connection.scalars(count_query)).one()
-            new_tokens = [token for token in by_token if token not in stored][: max(free_count, 0)]
-            rows = [
-                {
-                    "token": token,
-                    "alias_name": alias_name,
-                    "encrypted_correspondent": self._keyring.encrypt_text(by_token[token]),
-                }
-                for token in new_tokens
-            ]
-            if rows:
-                await connection.execute(insert(ReverseAlias), rows)
-        return {*stored, *new_tokens}
+            if await connection.fetchrow(LOCK_ALIAS, alias_name) is None:
+                return []
+            rows = await connection.fetch(SELECT_CORRESPONDENTS, alias_name, list(by_token))
+            tokens = [row["token"] for row in rows]
+            stored_count = await connection.fetchval(COUNT_REVERSE_ALIASES, alias_name)
+            free_count = max(MAX_REVERSE_ALIAS_COUNT - stored_count, 0)
+            new_tokens = [token for token in by_token if token not in tokens][:free_count]
+            await connection.executemany(
+                INSERT_REVERSE_ALIAS,
+                [
+                    (alias_name, token, self._keyring.encrypt_text(by_token[token]))
+                    for token in new_tokens
+                ],
+            )
+        return tokens + new_tokens
 
     def _build_reverse_address(self, token: str) -> str:
         return f"{REVERSE_PREFIX}{token}@{self._domain}"
-
-
-async def select_correspondents(
-    connection: AsyncConnection, alias_name: str, tokens: Iterable[str]
-) -> dict[str, bytes]:
-    parameters = {"name": alias_name, "tokens": list(tokens)}
-    rows = await connection.execute(SELECT_CORRESPONDENTS, parameters)
-    return {row.token: row.encrypted_correspondent for row in rows}

@@ -5,8 +5,7 @@ from dataclasses import dataclass
 from functools import partial
 
 from duskway.aliases.keyring import Keyring
-from duskway.database import create_engine
-from duskway.mail.directory import Directory
+from duskway.mail.directory import Directory, create_pool
 from duskway.mail.forwarder import Forwarder
 from duskway.mail.handlers import SmtpHandler, answer_policy_requests
 from duskway.mail.relay import Relay
@@ -27,10 +26,9 @@ class ForwarderPorts:
 async def run_forwarder(settings: ForwarderSettings) -> AsyncIterator[ForwarderPorts]:
     """Serve SMTP and the policy protocol until the block exits."""
     async with AsyncExitStack() as stack:
-        engine = create_engine(settings.database_url)
-        stack.push_async_callback(engine.dispose)
+        pool = await stack.enter_async_context(create_pool(settings.database_url))
         keyring = Keyring(settings.encryption_keys, settings.hash_secret)
-        directory = Directory(engine, keyring, settings.alias_domain)
+        directory = Directory(pool, keyring, settings.alias_domain)
         relay = stack.enter_context(closing(Relay(settings)))
         forwarder = Forwarder(settings, keyring, directory, relay)
 

@@ -6,6 +6,8 @@ from duskway.mail.outcomes import Outcome
 
 # 25 MB, which Postfix enforces, and room for the headers that Postfix and the milters add.
 MAX_MESSAGE_SIZE = 25 * 1024 * 1024 + 64 * 1024
+# Dot-stuffing turns a three-byte line into four bytes, and does not count towards the size.
+MAX_TRANSFER_SIZE = MAX_MESSAGE_SIZE * 4 // 3
 LINE_END = b"\r\n"
 FINAL_LINE = b".\r\n"
 END_OF_DATA = LINE_END + FINAL_LINE
@@ -46,12 +48,10 @@ async def read_data(reader: asyncio.StreamReader) -> bytes | None:
             data += await reader.readuntil(FINAL_LINE)
         except asyncio.LimitOverrunError as error:
             data += await reader.readexactly(error.consumed)
-        if len(data) > MAX_MESSAGE_SIZE + len(END_OF_DATA):
+        if len(data) > MAX_TRANSFER_SIZE:
             is_too_large = True
             del data[: -len(END_OF_DATA)]
-    if is_too_large:
-        return None
     del data[-len(FINAL_LINE) :]
     data = data.replace(b"\r\n.", LINE_END)
     del data[: len(LINE_END)]
-    return bytes(data)
+    return None if is_too_large or len(data) > MAX_MESSAGE_SIZE else bytes(data)
