@@ -177,6 +177,23 @@ async def test_subscriber_is_deleted_with_its_last_device(
         assert await session.scalar(select(func.count()).select_from(model)) == expected_row_count
 
 
+async def test_subscriber_is_deleted_when_its_last_device_moves(play_store, link_devices, session):
+    [device] = await link_devices(play_store.add_purchase(state="EXPIRED"), 1)
+    token = play_store.add_purchase()
+    await link_devices(token, 1)
+
+    await submit_token(device, token)
+
+    assert list(await session.scalars(select(Subscription.reference))) == [token]
+
+
+async def test_repeated_submission_keeps_the_only_subscriber(play_store, link_devices):
+    token = play_store.add_purchase()
+    [device] = await link_devices(token, 1)
+
+    assert (await submit_token(device, token)).json()["active"]
+
+
 async def test_restore_after_deletion_recovers_kept_aliases(play_store, link_devices):
     token = play_store.add_purchase()
     [old_device] = await link_devices(token, 1)

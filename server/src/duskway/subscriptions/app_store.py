@@ -31,13 +31,9 @@ class StatusCode(IntEnum):
     REVOKED = 5
 
 
-class AppIdentity(ApiModel):
-    bundle_id: str
+class Transaction(ApiModel):
     # App Review buys in the sandbox with the production app. Xcode's local testing is refused.
     environment: Literal["Production", "Sandbox"]
-
-
-class Transaction(AppIdentity):
     original_transaction_id: str = Field(pattern=r"^[0-9]+$")
     product_id: str
     expires_date: AwareDatetime
@@ -64,7 +60,8 @@ class StatusResponse(ApiModel):
     data: list[SubscriptionGroup]
 
 
-class NotificationData(AppIdentity):
+class NotificationData(ApiModel):
+    bundle_id: str
     signed_transaction_info: str | None = None
 
 

@@ -74,22 +74,31 @@ async def update_entitlement(session: AsyncSession, subscriber_id: UUID) -> None
 
 async def link_device(session: AsyncSession, device_id: UUID, subscriber_id: UUID) -> None:
     """Make the device the subscriber's newest link, and remove links beyond the limit."""
-    await session.execute(delete(SubscriberDevice).where(SubscriberDevice.device_id == device_id))
+    previous_subscriber_id = await _delete_link(session, device_id)
     session.add(SubscriberDevice(device_id=device_id, subscriber_id=subscriber_id))
-    await publish_change(session, get_entitlement_topic(device_id))
     for link in (await _list_links(session, subscriber_id))[MAX_LINKED_DEVICES:]:
-        await session.delete(link)
-        await publish_change(session, get_entitlement_topic(link.device_id))
+        await _delete_link(session, link.device_id)
+    if previous_subscriber_id:
+        await _delete_subscriber_if_unused(session, previous_subscriber_id)
 
 
 async def unlink_device(session: AsyncSession, device_id: UUID) -> None:
-    """Remove the device's link, and its subscriber if no device or alias refers to it."""
-    await lock_subscriptions(session)
-    subscriber_id = await session.scalar(
+    """Remove the device's link. The caller holds `lock_subscriptions`."""
+    if subscriber_id := await _delete_link(session, device_id):
+        await _delete_subscriber_if_unused(session, subscriber_id)
+
+
+async def _delete_link(session: AsyncSession, device_id: UUID) -> UUID | None:
+    """Notify the device, and return the id of the subscriber that it was linked to."""
+    await publish_change(session, get_entitlement_topic(device_id))
+    return await session.scalar(
         delete(SubscriberDevice)
         .where(SubscriberDevice.device_id == device_id)
         .returning(SubscriberDevice.subscriber_id)
     )
+
+
+async def _delete_subscriber_if_unused(session: AsyncSession, subscriber_id: UUID) -> None:
     await session.execute(
         delete(Subscriber).where(
             Subscriber.id == subscriber_id,
@@ -97,7 +106,6 @@ async def unlink_device(session: AsyncSession, device_id: UUID) -> None:
             ~exists().where(Alias.subscriber_id == subscriber_id),
         )
     )
-    await publish_change(session, get_entitlement_topic(device_id))
 
 
 def _select_current_subscription() -> Select[Subscription]:
