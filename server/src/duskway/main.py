@@ -17,7 +17,8 @@ from duskway.subscriptions.settings import AppStoreSettings, PlayStoreSettings
 from duskway.subscriptions.verifier import Store, StoreVerifiers
 from duskway.worker import create_celery_app, register_jobs
 
-WORKER_PROCESS_COUNT = 3
+# Nothing consumes worker events, and the heartbeat reads /proc/loadavg, which the unit hides.
+WORKER_OPTIONS = ["--concurrency=3", "--without-gossip", "--without-heartbeat", "--without-mingle"]
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -52,7 +53,7 @@ def run_worker() -> None:
     load_settings(NoticeSettings)
     app = create_celery_app(settings.broker_url)
     register_jobs(app, settings.database_url, create_store_verifiers())
-    app.start(["--quiet", "worker", f"--concurrency={WORKER_PROCESS_COUNT}"])
+    app.start(["--quiet", "worker", *WORKER_OPTIONS])
 
 
 @cli.command("beat")
