@@ -64,6 +64,7 @@ export function createSharedConfig(root: string): ExpoConfig {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: '1',
+      supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       privacyManifests: {
         NSPrivacyTracking: false,
@@ -116,10 +117,17 @@ export function createSharedConfig(root: string): ExpoConfig {
   };
 }
 
-export default function createProductionConfig(): ExpoConfig {
+export default function createConfig(): ExpoConfig {
+  const isDevelopment = process.env.APP_VARIANT === 'development';
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
-  if (URL.parse(apiUrl)?.protocol !== 'https:') {
+  if (!isDevelopment && URL.parse(apiUrl)?.protocol !== 'https:') {
     throw new Error(`EXPO_PUBLIC_API_URL must be the API's https:// URL, but is "${apiUrl}".`);
   }
-  return createSharedConfig('.');
+  const config = createSharedConfig('.');
+  // Metro and the dev server use HTTP. On Android, the debug manifest alone allows it.
+  const NSAppTransportSecurity = {
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: isDevelopment,
+  };
+  return { ...config, ios: { ...config.ios, infoPlist: { NSAppTransportSecurity } } };
 }

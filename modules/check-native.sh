@@ -19,6 +19,7 @@ cp -R package.json app.config.ts assets modules "$project_directory"
 ln -s "$repository_root/node_modules" "$project_directory/node_modules"
 cd "$project_directory"
 
+unset APP_VARIANT
 export CI=1 EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1 EXPO_PUBLIC_API_URL=https://api.example
 npx expo prebuild --no-install
 node --import tsx --test "$repository_root/modules/check-prebuild.ts"

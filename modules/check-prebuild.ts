@@ -51,8 +51,26 @@ describe('iOS', () => {
     assert.deepEqual(keys, ['NSLocalNetworkUsageDescription']);
   });
 
-  it('requires HTTPS for public hosts', () => {
-    assert.equal(readPlist('Info.plist').NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+  it('requires HTTPS, also on the local network', () => {
+    assert.deepEqual(
+      { ...readPlist('Info.plist').NSAppTransportSecurity },
+      { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false },
+    );
+  });
+
+  it('allows HTTP on the local network in the development variant', () => {
+    const env = { ...process.env, APP_VARIANT: 'development', EXPO_PUBLIC_API_URL: '' };
+    const args = ['expo', 'config', '--type', 'introspect', '--json'];
+    const output = execFileSync('npx', args, { env, encoding: 'utf8' });
+
+    const { NSAppTransportSecurity } = JSON.parse(output).ios.infoPlist;
+    assert.equal(NSAppTransportSecurity.NSAllowsLocalNetworking, true);
+  });
+
+  it('targets iPhone and iPad', () => {
+    const project = readFileSync('ios/Duskway.xcodeproj/project.pbxproj', 'utf8');
+
+    assert.match(project, /TARGETED_DEVICE_FAMILY = "1,2"/);
   });
 
   it('declares no tracking in the privacy manifest', () => {
@@ -122,6 +140,18 @@ describe('Android', async () => {
       assert.equal(getMainApplicationMetaDataValue(manifest, flag), 'false');
     });
   }
+
+  it('requires HTTPS in release builds', () => {
+    const { $: attributes } = getMainApplicationOrThrow(manifest);
+
+    assert.notEqual(attributes['android:usesCleartextTraffic'], 'true');
+  });
+
+  it('allows HTTP in debug builds', () => {
+    const debugManifest = readFileSync('android/app/src/debug/AndroidManifest.xml', 'utf8');
+
+    assert.match(debugManifest, /android:usesCleartextTraffic="true"/);
+  });
 
   it('requires Android 13', () => {
     assert.match(readFileSync('android/gradle.properties', 'utf8'), /^android.minSdkVersion=33$/m);

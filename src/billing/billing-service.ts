@@ -51,6 +51,9 @@ export interface BillingService {
   getUnfinishedTransactions(): Promise<StoreTransaction[]>;
   /** Finishes or acknowledges a transaction. Call it only after the server accepted the receipt. */
   finish(transactionId: string): Promise<void>;
-  /** Reports purchases that complete later or outside the app. Returns the unsubscribe function. */
+  /**
+   * Reports purchases that complete later or outside the app. One that completes while the app is
+   * in the background may appear only in `getUnfinishedTransactions`. Returns the unsubscribe function.
+   */
   onTransaction(listener: (transaction: StoreTransaction) => void): () => void;
 }

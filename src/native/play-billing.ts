@@ -1,4 +1,4 @@
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 
 import type { PlayBillingModule, PlayPurchase } from '../../modules/store-billing';
 import {
@@ -52,35 +52,22 @@ export function createPlayBilling(module: PlayBillingModule, packageName: string
     return toPurchaseResult(await module.purchase(productId, replaced).catch(throwBillingError));
   }
 
-  async function getUnfinishedTransactions(): Promise<StoreTransaction[]> {
-    return (await getPurchases()).filter(isUnfinished).map(toTransaction);
-  }
-
   return {
     getProducts: () => module.getProducts(Object.values(PRODUCT_IDS)).catch(throwBillingError),
     purchase,
     restore: async () => (await getPurchases()).filter(({ isPaid }) => isPaid).map(toTransaction),
     manage: async () => openSubscriptionPage((await getPurchases())[0]),
-    getUnfinishedTransactions,
+    getUnfinishedTransactions: async () =>
+      (await getPurchases()).filter(isUnfinished).map(toTransaction),
     async finish(token) {
       const owned = (await getPurchases()).find((candidate) => candidate.token === token);
       if (!owned?.isAcknowledged) await module.acknowledge(token).catch(throwBillingError);
     },
     onTransaction(listener) {
-      const purchaseSubscription = module.addListener('onPurchase', (updated) => {
+      const subscription = module.addListener('onPurchase', (updated) => {
         if (isUnfinished(updated)) listener(toTransaction(updated));
       });
-      // Google Play sends no event for a purchase that completes while the app is in the background.
-      const appStateSubscription = AppState.addEventListener('change', async (state) => {
-        if (state !== 'active') return;
-        // After a failed query, the next return to the foreground repeats it.
-        const transactions = await getUnfinishedTransactions().catch(() => []);
-        for (const transaction of transactions) listener(transaction);
-      });
-      return () => {
-        purchaseSubscription.remove();
-        appStateSubscription.remove();
-      };
+      return () => subscription.remove();
     },
   };
 }
