@@ -18,3 +18,5 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 // The SwiftUI and Compose views have no JavaScript implementation. Tests use the enclosing control.
 jest.mock('@expo/ui', () => ({ Host: () => null, Switch: () => null }));
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('crypto').randomUUID() }));

@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { useScreenViewCounts } from '../analytics/use-analytics';
-import { useSubscriptionSync } from '../billing/use-subscription-sync';
 
 const SHEET_OPTIONS = {
   presentation: Platform.OS === 'ios' ? 'formSheet' : 'modal',
@@ -12,7 +11,6 @@ const SHEET_OPTIONS = {
 
 /** Every screen after onboarding. */
 export function MainLayout() {
-  useSubscriptionSync();
   useScreenViewCounts();
   return (
     <Stack screenOptions={{ headerShown: false }}>

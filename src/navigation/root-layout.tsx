@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useSubscriptionSync } from '../billing/use-subscription-sync';
 import { getDirection } from '../i18n/languages';
 import { useLanguage } from '../i18n/use-language';
 import { usePreferences } from '../preferences/use-preferences';
@@ -20,6 +21,7 @@ export function RootLayout() {
   const isOnboardingDone = usePreferences((preferences) => preferences.onboardingDone);
   const direction = getDirection(useLanguage());
   useEffect(hideSplashScreen, []);
+  useSubscriptionSync();
 
   return (
     <GestureHandlerRootView style={[layout.screen, { direction }]}>
