@@ -10,8 +10,6 @@ import { API_URL, FakeApi } from './fake-api';
 import { FakeNetworkService, FakeNotificationService, FakeSecureStorage } from './fake-services';
 import { FakeVpnService, HANDSHAKE_MS } from './fake-vpn-service';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('crypto').randomUUID() }));
-
 export type DeviceOptions = {
   platform?: string;
   network?: NetworkState;
