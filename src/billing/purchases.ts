@@ -1,5 +1,6 @@
 import { ApiError } from '../api/api-error';
 import { getData } from '../api/send-request';
+import type { Runtime } from '../runtime';
 import type { AppStores } from '../stores';
 import { BillingError, type StoreTransaction } from './billing-service';
 import { EntitlementSchema, getEntitlementQuery, type Entitlement } from './entitlement';
@@ -79,18 +80,20 @@ function isStoreUnreachable(error: unknown): boolean {
 
 /** Never rejects. */
 export async function purchaseProduct(
-  stores: AppStores,
+  runtime: Runtime,
   productId: string,
 ): Promise<BillingOutcome | 'cancelled'> {
   try {
     // A user who has paid already must not be asked to pay again.
-    const earlierOutcome = await submitUnfinishedTransactions(stores);
+    const earlierOutcome = await submitUnfinishedTransactions(runtime);
     if (earlierOutcome === 'activated' || earlierOutcome === 'activationDelayed') {
       return earlierOutcome;
     }
-    const result = await stores.services.billing.purchase(productId);
+    const result = await runtime.services.billing.purchase(productId);
     if (result.outcome !== 'purchased') return result.outcome;
-    return await submitTransaction(stores, result.transaction);
+    const outcome = await submitTransaction(runtime, result.transaction);
+    if (outcome === 'activated') runtime.analytics.countEvent('purchase_completed');
+    return outcome;
   } catch (error) {
     return isStoreUnreachable(error) ? 'storeUnreachable' : 'purchaseFailed';
   }

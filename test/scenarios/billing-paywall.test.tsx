@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { PRODUCT_IDS } from '../../src/billing/billing-service';
@@ -53,7 +53,9 @@ describe('offer', () => {
     await openPaywall();
 
     const yearly = screen.getByRole('radio', { checked: true });
-    expect(yearly).toHaveTextContent('YearlySave 50%$5.00 a month$59.99');
+    for (const text of ['Yearly', '$59.99', 'Save 50%', '$5.00 a month']) {
+      expect(within(yearly).getByText(text)).toBeOnTheScreen();
+    }
     expectText('$59.99 a year. Renews until you cancel in the store.');
   });
 
@@ -68,10 +70,10 @@ describe('offer', () => {
   });
 
   it.each([
-    ['reason=location&locationId=fr-paris', 'Unlock Paris and every other location.'],
+    ['reason=location&locationId=fr-paris', 'Unlock Paris and every location.'],
     ['reason=alias', 'Hidden Email is part of Plus.'],
-    ['reason=lapse', 'Your plan has ended. Renew to reconnect.'],
-    ['reason=location&locationId=unknown', 'More places, and more privacy.'],
+    ['reason=lapse', 'Your Plus plan has ended.'],
+    ['reason=location&locationId=unknown', 'Get the most out of Duskway.'],
   ])('names what opened it for %s', async (query, text) => {
     await renderApp(device, `/paywall?${query}`);
 

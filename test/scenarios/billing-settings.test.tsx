@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { PRODUCT_IDS } from '../../src/billing/billing-service';
-import { expectText, press, renderApp } from '../render-app';
+import { respondWithJson } from '../fake-api';
+import { applyChange, expectText, press, renderApp } from '../render-app';
 import { createStoreDevice } from '../store-device';
 
 async function openSettings(options = {}) {
@@ -57,4 +58,28 @@ it('says when there is nothing to restore', async () => {
   await press('Restore purchases');
 
   expectText('Nothing to restore');
+});
+
+describe('a cancelled plan', () => {
+  let device;
+
+  beforeEach(async () => {
+    ({ device } = await createStoreDevice({ isSubscribed: true }));
+    device.api.handlers['GET /entitlement'] = () =>
+      respondWithJson({ ...device.api.getEntitlement(), willRenew: false });
+    await device.launch();
+    await renderApp(device, '/settings');
+  });
+
+  it('shows its end date', () => {
+    expectText(/^Ends (March 31|April 1), 2030$/);
+  });
+
+  it("has an end notification until the user's data is deleted", async () => {
+    expect(device.notifications.scheduled.has('subscriptionEnded')).toBe(true);
+
+    await applyChange(() => device.runtime.resetDevice(async () => {}));
+
+    expect(device.notifications.scheduled.has('subscriptionEnded')).toBe(false);
+  });
 });

@@ -5,7 +5,7 @@ import { useLegalPages } from '../../components/use-legal-pages';
 import { Button, TextButton } from '../../ui/button';
 import { layout, useScreenPadding } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/theme';
+import { spacing, typography } from '../../ui/theme';
 import { OutcomeNotice } from './outcome-notice';
 import type { Checkout } from './use-checkout';
 
@@ -17,7 +17,13 @@ function MainButton({ checkout }: { checkout: Checkout }) {
   const idleLabel = outcome === 'activationDelayed' ? 'activate' : 'subscribe';
 
   if (!selectedPlan && !isLoading && !operation) {
-    return <Button label={t('common:retry')} onPress={checkout.reloadPlans} />;
+    return (
+      <Button
+        label={t('common:retry')}
+        isBusy={checkout.isFetching}
+        onPress={checkout.reloadPlans}
+      />
+    );
   }
   return (
     <Button
@@ -33,7 +39,7 @@ export function PaywallFooter({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation('billing');
   const { openTerms, openPrivacyPolicy } = useLegalPages();
   const padding = useScreenPadding(true);
-  const { selectedPlan, operation, outcome } = checkout;
+  const { selectedPlan, isLoading, operation, outcome } = checkout;
 
   return (
     // The links' touch targets already pad them vertically.
@@ -41,6 +47,7 @@ export function PaywallFooter({ checkout }: { checkout: Checkout }) {
       <View style={styles.actions}>
         <OutcomeNotice outcome={outcome} />
         <MainButton checkout={checkout} />
+        {isLoading && <View style={styles.termsPlaceholder} />}
         {selectedPlan && (
           <Text variant="caption" tone="muted" align="center">
             {t(`renewalTerms.${selectedPlan.period}`, { price: selectedPlan.displayPrice })}
@@ -63,6 +70,7 @@ export function PaywallFooter({ checkout }: { checkout: Checkout }) {
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm, paddingTop: spacing.md },
+  termsPlaceholder: { height: typography.caption.lineHeight },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
+import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -23,7 +24,13 @@ export function PaywallScreen() {
   const gap = useIsCompactHeight() ? spacing.md : spacing.screen;
   // With large text, a fixed footer would leave no room for the plans.
   const isFooterFixed = !useIsLargeText();
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   useResumeWhenEntitled(request);
+
+  /** On a small phone, a notice in the footer takes the height in which the plans were. */
+  function revealPlans() {
+    if (checkout.outcome) scrollView.current?.scrollToEnd();
+  }
 
   const footer = <PaywallFooter checkout={checkout} />;
   return (
@@ -31,18 +38,23 @@ export function PaywallScreen() {
       <View style={[styles.close, { top: padding.top }]}>
         <IconButton icon={X} label={t('close')} onPress={router.back} />
       </View>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <PaywallHero {...request} />
-        <View style={[layout.column, { gap, paddingTop: gap }]}>
-          {checkout.selectedPlan || checkout.isLoading ? (
-            <>
+      <ScrollView
+        ref={scrollView}
+        bounces={false}
+        contentContainerStyle={styles.content}
+        onLayout={revealPlans}
+      >
+        {checkout.selectedPlan || checkout.isLoading ? (
+          <>
+            <PaywallHero {...request} />
+            <View style={[layout.column, { gap, paddingTop: gap }]}>
               <BenefitList />
               <PlanPicker checkout={checkout} />
-            </>
-          ) : (
-            <StoreUnreachable />
-          )}
-        </View>
+            </View>
+          </>
+        ) : (
+          <StoreUnreachable />
+        )}
         {!isFooterFixed && footer}
       </ScrollView>
       {isFooterFixed && footer}

@@ -5,7 +5,7 @@ import type { BillingPeriod } from '../../billing/billing-service';
 import { buildPlans } from '../../billing/plans';
 import { purchaseProduct, restorePurchases } from '../../billing/purchases';
 import { useRuntime } from '../../runtime-context';
-import { useHomeNotice } from '../../vpn/use-connection';
+import { useConnection } from '../../vpn/use-connection';
 
 type Operation = { type: 'purchasing'; productId: string } | { type: 'restoring' };
 
@@ -15,11 +15,11 @@ export type Checkout = ReturnType<typeof useCheckout>;
 export function useCheckout() {
   const runtime = useRuntime();
   const [period, selectPeriod] = useState<BillingPeriod>('yearly');
-  const isTrafficBlocked = useHomeNotice()?.isTrafficBlocked ?? false;
+  const isConnected = useConnection().status === 'connected';
 
   const plansQuery = useQuery({
-    // The key makes the query run again when the kill switch stops blocking the store.
-    queryKey: ['plans', { isTrafficBlocked }],
+    // The key repeats the query once a tunnel is up, because the kill switch may have blocked it.
+    queryKey: ['plans', { isConnected }],
     queryFn: async () => buildPlans(await runtime.services.billing.getProducts()),
     placeholderData: keepPreviousData,
   });
@@ -42,7 +42,8 @@ export function useCheckout() {
     plans,
     /** Undefined while the plans load, and when the store offers none. */
     selectedPlan,
-    isLoading: !selectedPlan && plansQuery.isFetching,
+    isLoading: !selectedPlan && !plansQuery.isFetched,
+    isFetching: plansQuery.isFetching,
     operation: mutation.isPending ? mutation.variables.type : null,
     outcome: mutation.data,
     selectPeriod,

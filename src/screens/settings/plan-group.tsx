@@ -26,7 +26,7 @@ function PlanRow() {
   const { data: status } = useQuery({
     ...getEntitlementQuery(api),
     enabled: false,
-    select: (entitlement) => getPlanStatus(entitlement, Date.now()),
+    select: (entitlement) => getPlanStatus(entitlement, isEntitled, Date.now()),
   });
   const actionLabel = t(isEntitled ? 'status.manage' : 'status.upgrade');
 
