@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from pathlib import Path
+from typing import Any
 
 from mmdb_writer import MMDBWriter
 from netaddr import IPSet
@@ -16,7 +17,7 @@ CLIENT_ASN = {
 EXIT_ASN = {"autonomous_system_number": 64497, "autonomous_system_organization": "Duskway"}
 
 
-def write_database(path: Path, database_type: str, records: Mapping[str, object]) -> None:
+def write_database(path: Path, database_type: str, records: Mapping[str, dict[str, Any]]) -> None:
     """Write `records`, keyed by network, as a MaxMind DB file."""
     writer = MMDBWriter(ip_version=6, ipv4_compatible=True, database_type=database_type)
     for network, record in records.items():

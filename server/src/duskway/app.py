@@ -9,6 +9,7 @@ from starlette.types import Lifespan
 from duskway.aliases.router import router as aliases_router
 from duskway.analytics.router import router as analytics_router
 from duskway.body_limit import BodyLimitMiddleware
+from duskway.cache_control import NoStoreMiddleware
 from duskway.change_feed import ChangeFeed
 from duskway.credentials.router import router as credentials_router
 from duskway.database import open_session_factory
@@ -65,7 +66,7 @@ def create_openapi_document() -> dict[str, Any]:
 def assemble_app(
     routers: Iterable[APIRouter], lifespan: Lifespan[FastAPI] | None = None
 ) -> FastAPI:
-    """Serve `routers` with the API's error bodies and body limit."""
+    """Serve `routers` with the API's error bodies, body limit and cache policy."""
     app = FastAPI(
         title="Duskway API",
         version=version("duskway"),
@@ -78,6 +79,7 @@ def assemble_app(
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     for router in routers:
         app.include_router(router)
     return app

@@ -11,7 +11,6 @@ from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
 from typing import Annotated
 
-import asyncpg
 from fastapi import Depends
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -86,7 +85,8 @@ class ChangeFeed:
         while True:
             try:
                 await self._listen_until_closed(attempt_done)
-            except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+            # Any failure must lead to a reconnect, or this process would miss all later changes.
+            except Exception as error:
                 logger.warning("The change feed is disconnected (%s)", type(error).__name__)
             attempt_done.set()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)

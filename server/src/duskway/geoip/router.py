@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Request
 
 from duskway.dependencies import get_client_address
 from duskway.geoip.schemas import GeoIpResult
@@ -9,8 +9,7 @@ router = APIRouter(tags=["geoip"])
 
 
 @router.get("/geoip")
-async def look_up_caller(request: Request, response: Response) -> GeoIpResult:
-    response.headers["Cache-Control"] = "no-store"
+async def look_up_caller(request: Request) -> GeoIpResult:
     address = await get_client_address(request)
     snapshot: LocationSnapshot = await request.app.state.location_cache.get_snapshot()
     exit_location = snapshot.locations_by_exit_address.get(address)
