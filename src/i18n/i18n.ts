@@ -6,6 +6,8 @@ import { initReactI18next } from 'react-i18next';
 
 import { isolateLeftToRight } from './direction-marks';
 import { en } from './locales/en';
+import { he } from './locales/he';
+import { ru } from './locales/ru';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,7 +16,7 @@ declare module 'i18next' {
   }
 }
 
-export const resources = { en };
+export const resources = { en, ru, he };
 
 export const i18n = createInstance();
 
