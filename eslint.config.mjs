@@ -5,6 +5,11 @@ export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'artifacts', 'server', 'ios', 'android']),
   expoConfig,
   {
+    // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
+    files: ['test/{e2e,screenshots}/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['index.ts', '{app,src,modules}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],
     rules: {
