@@ -34,7 +34,7 @@ export function PaywallHero({ reason, location }: PaywallRequest) {
         contentPosition={{ top: '24%' }}
         style={StyleSheet.absoluteFill}
       />
-      <LinearGradient colors={FADE_COLORS} locations={[0, 0.6, 1]} style={styles.fade}>
+      <LinearGradient colors={FADE_COLORS} locations={[0, 0.5, 1]} style={styles.fade}>
         <View style={[layout.column, styles.texts]}>
           <Text role="heading" variant={variant}>
             <Trans
