@@ -10,6 +10,7 @@ from testbed.units import read_unit_commands
 from testbed.waiting import wait_until
 
 REPLICA_PATH = "/var/lib/duskway/replica.db"
+BLOCKLIST_PATH = "/etc/unbound/blocklist.rpz"
 BLOCKED_HOSTNAME = "tracker.example"
 BLOCKLIST = f"""\
 $TTL 60
@@ -27,6 +28,15 @@ AGENT_PRIVILEGES = [
     "--inh-caps=+dac_read_search",
     "--ambient-caps=+dac_read_search",
 ]
+
+
+def render_configuration(host: Host, hostname: str, esp_backend: str) -> None:
+    environment = {
+        "GATEWAY_HOSTNAME": hostname,
+        "RADIUS_SECRET": secrets.token_urlsafe(32),
+        "ESP_BACKEND": esp_backend,
+    }
+    host.run("duskway", "gateway", "render", "--output-directory=/", environment=environment)
 
 
 class Gateway:
@@ -81,14 +91,7 @@ class Gateway:
         wait_until(is_ready, f"the daemons of {self.hostname} listen", ignored_errors=(OSError,))
 
     def _install_configuration(self) -> None:
-        self.host.run(
-            *("duskway", "gateway", "render", "--output-directory", "/"),
-            environment={
-                "GATEWAY_HOSTNAME": self.hostname,
-                "RADIUS_SECRET": secrets.token_urlsafe(32),
-                "ESP_BACKEND": "userspace",
-            },
-        )
+        render_configuration(self.host, self.hostname, esp_backend="userspace")
         self.host.run("systemd-sysusers", "duskway.conf")
         self.host.run("sysctl", "--load=/etc/sysctl.d/90-duskway.conf")
         self.host.run("nft", "--file", "/etc/nftables.conf")
@@ -97,21 +100,21 @@ class Gateway:
         self.host.run("install", "-d", "-ofreerad", "/run/freeradius")
 
     def _start_unbound(self, dns_address: str) -> Process:
-        self.host.write_file("/etc/unbound/blocklist.rpz", BLOCKLIST)
+        self.host.write_file(BLOCKLIST_PATH, BLOCKLIST)
         # Replaces the root servers and their trust anchor with the testbed's unsigned zone.
         self.host.write_file(
             "/etc/unbound/unbound.conf.d/root-auto-trust-anchor-file.conf",
             f'forward-zone:\n  name: "."\n  forward-addr: {dns_address}\n',
         )
-        self._run_start_commands("unbound")
+        self._run_pre_start_commands("unbound")
         return self.host.start("unbound", "unbound", "-d", "-p")
 
     def _start_service(self, name: str, user: str | None = None) -> Process:
-        self._run_start_commands(name)
+        self._run_pre_start_commands(name)
         (command,) = read_unit_commands("ExecStart", self._get_drop_in_path(name))
         return self.host.start(name, *command, user=user)
 
-    def _run_start_commands(self, name: str) -> None:
+    def _run_pre_start_commands(self, name: str) -> None:
         for command in read_unit_commands("ExecStartPre", self._get_drop_in_path(name)):
             self.host.run(*command)
 

@@ -101,7 +101,7 @@ class Host:
             raise RuntimeError(
                 f"{command} exited with {child.returncode} on {self.name}:\n{stdout}{stderr}"
             )
-        return subprocess.CompletedProcess(command, child.returncode, stdout, stderr)
+        return subprocess.CompletedProcess(child.args, child.returncode, stdout, stderr)
 
     def start(
         self,

@@ -1,10 +1,13 @@
+import os
+import signal
 from dataclasses import replace
 
 import pytest
 
-from testbed.gateway import BLOCKED_HOSTNAME
+from testbed.gateway import BLOCKED_HOSTNAME, BLOCKLIST, BLOCKLIST_PATH
 from testbed.traffic import fetch_exit_address, is_resolvable
 from testbed.waiting import wait_until
+from testbed.website import WEBSITE_HOSTNAME
 
 
 @pytest.fixture
@@ -25,6 +28,17 @@ def test_listed_name_fails_only_with_the_suffix(filtered_client, connected_clien
 
 def test_unlisted_name_works_with_the_suffix(filtered_client, gateway):
     assert fetch_exit_address(filtered_client.host) == gateway.host.ipv4_address
+
+
+def test_reload_applies_an_updated_blocklist(filtered_client, gateway):
+    hostname = f"ads.{WEBSITE_HOSTNAME}"
+    assert is_resolvable(filtered_client.host, hostname)
+    gateway.host.write_file(BLOCKLIST_PATH, f"{BLOCKLIST}{hostname} CNAME .\n")
+
+    os.kill(gateway.unbound.pid, signal.SIGHUP)
+
+    wait_until(lambda: not is_resolvable(filtered_client.host, hostname), "the name is blocked")
+    assert is_resolvable(filtered_client.host, WEBSITE_HOSTNAME)
 
 
 def test_revocation_ends_a_tunnel_with_the_suffix(api, filtered_client, device):

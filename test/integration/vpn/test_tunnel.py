@@ -54,9 +54,9 @@ def test_ipv6_traffic_exits_from_the_gateway(connected_client, gateway):
     [
         IOS_PROPOSALS,
         replace(IOS_PROPOSALS, esp="aes256gcm16"),
-        Proposals(ike="aes256-sha256-modp2048", esp="aes256-sha256"),
+        Proposals(ike="aes256-sha256-modp4096-modp2048", esp="aes256-sha256"),
     ],
-    ids=["ios", "without_pfs", "cbc"],
+    ids=["ios", "without_pfs", "cbc_with_first_group_refused"],
 )
 def test_transfer_continues_across_rekeys(client, gateway, device, open_stream, proposals):
     assert client.connect(gateway.hostname, device.credential, proposals) is None
