@@ -44,8 +44,10 @@ async def test_author_keeps_one_reverse_alias(forward):
     assert first.get_addresses("From") == second.get_addresses("From")
 
 
-async def test_envelope_sender_stands_in_for_a_missing_from(forward):
-    assert "alice at sender.example" in (await forward({"From": None})).message["From"]
+@pytest.mark.parametrize("headers", [{"From": None}, {"FROM": "second@sender.example"}])
+async def test_author_is_marked_unverified_without_a_single_from(forward, headers):
+    [author] = (await forward(headers)).message["From"].addresses
+    assert author.display_name == "Unverified sender (alice at sender.example)"
 
 
 async def test_message_without_any_author_is_forwarded(forward):

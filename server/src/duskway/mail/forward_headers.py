@@ -14,6 +14,7 @@ from duskway.mail.mailboxes import (
     get_domain,
     get_mailboxes,
     parse_address,
+    parse_mailboxes,
 )
 from duskway.mail.message import Header, Message, build_header
 
@@ -58,10 +59,12 @@ WEB_LINK = re.compile(rb"<\s*https?:[^<>]*>", re.IGNORECASE)
 
 
 def get_author(message: Message, envelope_sender: str) -> Mailbox | None:
-    if authors := get_mailboxes(message, "from"):
+    """DMARC vouches only for a single From address, so any other source is marked."""
+    values = message.get_values("from")
+    if len(values) == 1 and (authors := parse_mailboxes(values[0])):
         return authors[0]
     address = parse_address(envelope_sender)
-    return Mailbox("", address) if address else None
+    return Mailbox("Unverified sender", address) if address else None
 
 
 def get_recipients(message: Message) -> dict[str, list[Mailbox]]:
