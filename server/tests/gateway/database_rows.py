@@ -1,12 +1,11 @@
 """Committed PostgreSQL rows, as the sync code sees them from its own sessions."""
 
-import secrets
 from datetime import UTC, datetime, timedelta
 
 from duskway.subscriptions.models import Subscriber, SubscriberDevice
 from tests.support.factories import insert_credential, insert_device, insert_row
 
-GATEWAY_TOKEN = secrets.token_urlsafe(32)
+GATEWAY_TOKEN = "test-only-gateway-token-0123456789"
 
 
 async def commit_credential(session, **overrides):
