@@ -21,6 +21,8 @@ import { acceptReceipts, createStoreDevice, SUBMIT_RECEIPT } from '../store-devi
 
 jest.mock('expo-web-browser');
 
+const KILL_SWITCH_HINT = /^The kill switch is blocking your traffic\. Connect to a free location/;
+
 let device;
 let billing;
 
@@ -258,14 +260,26 @@ describe('after a lapse on a premium location', () => {
     await queryClient.prefetchQuery({ ...getEntitlementQuery(api), staleTime: 0 });
     await renderApp(device);
     await elapse(HANDSHAKE_MS);
-    await press(/^Renew/);
   });
 
-  it('names the kill switch as the reason why the store is unreachable', () => {
-    expectText(/^The kill switch is blocking your traffic\. Connect to a free location/);
+  it('names the kill switch even when the store answers from its cache', async () => {
+    billing.waitForStore = async () => {};
+
+    await press(/^Renew/);
+
+    expectText('$59.99');
+    expectText(KILL_SWITCH_HINT);
+  });
+
+  it('names the kill switch as the reason why the store is unreachable', async () => {
+    await press(/^Renew/);
+
+    expectText(KILL_SWITCH_HINT);
   });
 
   it('loads the prices once a free location is connected', async () => {
+    await press(/^Renew/);
+
     await press('Use a free location');
     await elapse(HANDSHAKE_MS);
     await elapse();

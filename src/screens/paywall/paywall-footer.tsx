@@ -6,7 +6,7 @@ import { Button, TextButton } from '../../ui/button';
 import { layout, useScreenPadding } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing, typography } from '../../ui/theme';
-import { OutcomeNotice } from './outcome-notice';
+import { CheckoutNotice } from './checkout-notice';
 import type { Checkout } from './use-checkout';
 
 const LINK_STYLE = { variant: 'caption', tone: 'secondary' } as const;
@@ -39,13 +39,13 @@ export function PaywallFooter({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation('billing');
   const { openTerms, openPrivacyPolicy } = useLegalPages();
   const padding = useScreenPadding(true);
-  const { selectedPlan, isLoading, operation, outcome } = checkout;
+  const { selectedPlan, isLoading, operation } = checkout;
 
   return (
     // The links' touch targets already pad them vertically.
     <View style={[layout.column, { paddingBottom: padding.bottom - spacing.md }]}>
       <View style={styles.actions}>
-        <OutcomeNotice outcome={outcome} />
+        <CheckoutNotice checkout={checkout} />
         <MainButton checkout={checkout} />
         {isLoading && <View style={styles.termsPlaceholder} />}
         {selectedPlan && (

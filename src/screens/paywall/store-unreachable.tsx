@@ -5,15 +5,12 @@ import { TextButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { layout, useScreenPadding } from '../../ui/layout';
 import { sizes } from '../../ui/theme';
-import { useConnectionActions, useHomeNotice } from '../../vpn/use-connection';
+import { useKillSwitchHint } from './use-kill-switch-hint';
 
-/** After a lapse the kill switch blocks the store too, so the way out is a free location. */
 export function StoreUnreachable() {
   const { t } = useTranslation('billing');
-  const { connectTo } = useConnectionActions();
   const padding = useScreenPadding(true);
-  const notice = useHomeNotice();
-  const isBlockedByLapse = notice?.kind === 'subscriptionLapsed' && notice.isTrafficBlocked;
+  const hint = useKillSwitchHint();
   return (
     <View
       style={[layout.column, styles.container, { paddingTop: padding.top + sizes.touchTarget }]}
@@ -21,11 +18,9 @@ export function StoreUnreachable() {
       <EmptyState
         illustration="storeUnreachable"
         title={t('outcomes.storeUnreachable.title')}
-        message={t(isBlockedByLapse ? 'blockedByKillSwitch' : 'outcomes.storeUnreachable.message')}
+        message={hint?.message ?? t('outcomes.storeUnreachable.message')}
       >
-        {isBlockedByLapse && (
-          <TextButton label={t('useFreeLocation')} onPress={() => connectTo(null)} />
-        )}
+        {hint && <TextButton {...hint.action} />}
       </EmptyState>
     </View>
   );

@@ -3,8 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
-import type { BillingOutcome } from '../../billing/purchases';
 import { Notice } from '../../ui/notice';
+import type { Checkout } from './use-checkout';
+import { useKillSwitchHint } from './use-kill-switch-hint';
 
 const WAITING = { icon: Clock, tone: 'warning' } as const;
 const FAILURE = { icon: CircleAlert, tone: 'danger' } as const;
@@ -21,8 +22,22 @@ const NOTICE_STYLES = {
   expired: INFORMATION,
 };
 
-export function OutcomeNotice({ outcome }: { outcome?: BillingOutcome | 'cancelled' }) {
+export function CheckoutNotice({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation('billing');
+  const hint = useKillSwitchHint();
+  const { outcome, selectedPlan } = checkout;
+
+  // The prices can come from a cache while no purchase could reach the store.
+  if (hint && selectedPlan) {
+    return (
+      <Notice
+        {...FAILURE}
+        title={t('outcomes.storeUnreachable.title')}
+        message={hint.message}
+        actions={[hint.action]}
+      />
+    );
+  }
   if (!outcome || outcome === 'cancelled' || outcome === 'activated') return null;
   return (
     <Notice
