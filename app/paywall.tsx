@@ -1,1 +1,0 @@
-export { PaywallScreen as default } from '../src/screens/paywall/paywall-screen';
