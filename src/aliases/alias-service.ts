@@ -85,14 +85,14 @@ export async function startAliasService(stores: AppStores) {
 
   /** Aborting `signal` undoes a creation that is still in flight. */
   async function createAlias(draft: AliasDraft, signal: AbortSignal): Promise<Alias> {
+    // First, because an abandoned alias would count against the limit.
+    await deleteAbandoned();
     const id = randomUUID();
     const abandonId = () => abandonIds([id]);
     // zustand's persist middleware returns the promise of the write.
     await store.setState({ unconfirmedIds: [...store.getState().unconfirmedIds, id] });
     signal.addEventListener('abort', abandonId);
     try {
-      // First, because an abandoned alias would count against the limit.
-      await deleteAbandoned();
       const body = { id, ...draft };
       const alias = await getData(api.device.POST('/aliases', { body }), AliasSchema);
       if (signal.aborted) throw new Error('createAlias was aborted through signal');

@@ -36,7 +36,7 @@ describe('list', () => {
   it('shows each alias and the count out of 10', async () => {
     await renderApp(device, '/aliases');
     expectText('1 of 10 aliases');
-    expectText('me@inbox.example');
+    expectText('Forwards to me@inbox.example');
     expect(getAddressButton()).toHaveTextContent(ADDRESS);
   });
 
@@ -185,7 +185,7 @@ describe.each(['ar', 'he'] as const)('in %s', (language) => {
 
   it('shows both addresses left to right', () => {
     expect(screen.getByText('\u2066amber.falcon1\u2069').parent).toHaveStyle({ direction: 'ltr' });
-    expectText('\u2066me@inbox.example\u2069');
+    expectText(/\u2066me@inbox\.example\u2069/);
   });
 
   it('copies the alias without direction marks', async () => {

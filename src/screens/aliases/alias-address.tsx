@@ -13,7 +13,7 @@ export function AliasAddress({ address, tone, isProminent }: Props) {
   return (
     <View style={[styles.address, isProminent && styles.centered]}>
       {address.split(/(?=@)/).map((part) => (
-        <Text key={part} variant={isProminent ? 'title' : 'body'} tone={tone} style={styles.part}>
+        <Text key={part} variant={isProminent ? 'heading' : 'body'} tone={tone} style={styles.part}>
           {isolateLeftToRight(part, language)}
         </Text>
       ))}

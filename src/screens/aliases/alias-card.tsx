@@ -12,6 +12,7 @@ import { isolateLeftToRight } from '../../i18n/direction-marks';
 import { useLanguage } from '../../i18n/use-language';
 import { ChoiceSheet } from '../../ui/choice-sheet';
 import { Icon } from '../../ui/icon';
+import { useIsLargeText } from '../../ui/layout';
 import { SkeletonBlock } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { colors, opacity, radius, sizes, spacing } from '../../ui/theme';
@@ -21,27 +22,10 @@ import { AliasAddress } from './alias-address';
 import { copyAlias } from './copy-alias';
 import { useAliasActions } from './use-alias-actions';
 
-function Destination({ address, isEnabled }: { address: string; isEnabled: boolean }) {
-  const { t } = useTranslation('aliases');
-  const language = useLanguage();
-  return (
-    <>
-      <Icon glyph={isEnabled ? CornerDownRight : Ban} size="xs" tone="muted" isDirectional />
-      <Text
-        variant="caption"
-        tone="muted"
-        aria-label={isEnabled ? t('card.forwardsTo', { address }) : undefined}
-        style={styles.flexible}
-      >
-        {isEnabled ? isolateLeftToRight(address, language) : t('card.disabled', { address })}
-      </Text>
-    </>
-  );
-}
-
 export function AliasCard({ alias }: { alias: Alias }) {
   const { t } = useTranslation('aliases');
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { isEnabled, setEnabled, isDeleting, choices } = useAliasActions(alias);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const title = alias.label || t('card.unlabelled');
@@ -61,10 +45,21 @@ export function AliasCard({ alias }: { alias: Alias }) {
         onLongPress={openMenu}
         style={[styles.card, isDeleting && styles.deleting]}
       >
-        <View style={styles.line}>
-          <Text variant="heading" tone={isEnabled ? 'text' : 'muted'} style={styles.flexible}>
+        <View style={[styles.line, isLargeText && styles.wrapping]}>
+          <Text
+            variant="heading"
+            tone={isEnabled ? 'text' : 'muted'}
+            style={isLargeText ? styles.fullWidth : styles.flexible}
+          >
             {title}
           </Text>
+          <Touchable
+            aria-label={t('card.actions', { name })}
+            onPress={openMenu}
+            style={styles.menuButton}
+          >
+            <Icon glyph={Ellipsis} size="sm" tone="secondary" />
+          </Touchable>
           <Toggle label={t('card.toggle', { name })} value={isEnabled} onValueChange={setEnabled} />
         </View>
         <Touchable
@@ -80,15 +75,11 @@ export function AliasCard({ alias }: { alias: Alias }) {
           <AliasAddress address={alias.alias} tone={isEnabled ? 'accent' : 'muted'} />
           <Icon glyph={Copy} size="sm" tone="secondary" />
         </Touchable>
-        <View style={[styles.line, styles.footer]}>
-          <Destination address={alias.destination} isEnabled={isEnabled} />
-          <Touchable
-            aria-label={t('card.actions', { name })}
-            onPress={openMenu}
-            style={styles.menuButton}
-          >
-            <Icon glyph={Ellipsis} size="sm" tone="secondary" />
-          </Touchable>
+        <View style={styles.footer}>
+          <Icon glyph={isEnabled ? CornerDownRight : Ban} size="xs" tone="muted" isDirectional />
+          <Text variant="caption" tone="muted" style={styles.flexible}>
+            {t(isEnabled ? 'card.forwardsTo' : 'card.disabled', { address: alias.destination })}
+          </Text>
         </View>
       </Pressable>
       {isMenuOpen && (
@@ -112,7 +103,7 @@ export function AliasCardSkeleton() {
       <View style={[styles.line, styles.address]}>
         <SkeletonBlock width="75%" />
       </View>
-      <View style={[styles.line, styles.footer]}>
+      <View style={styles.footer}>
         <SkeletonBlock width="45%" height={spacing.sm} />
       </View>
     </View>
@@ -123,6 +114,7 @@ const styles = StyleSheet.create({
   card: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
@@ -133,6 +125,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  fullWidth: { width: '100%' },
   flexible: { flex: 1, paddingVertical: spacing.xs },
   address: {
     justifyContent: 'space-between',
@@ -142,6 +136,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.background,
   },
-  footer: { marginBottom: spacing.xxs },
-  menuButton: { alignItems: 'center', justifyContent: 'center' },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
+  menuButton: { alignItems: 'center', justifyContent: 'center', marginHorizontal: -spacing.xs },
 });

@@ -37,7 +37,7 @@ function LoadFailure() {
   const cause = useNetwork().isOnline ? 'failed' : 'offline';
   return (
     <EmptyState
-      illustration={cause === 'offline' ? 'offline' : 'lookupFailed'}
+      illustration="offline"
       title={t(`${cause}.title`)}
       message={t(`${cause}.message`)}
     />

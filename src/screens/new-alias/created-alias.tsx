@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
   address: {
     alignSelf: 'stretch',
-    padding: spacing.screen,
+    padding: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
