@@ -4,9 +4,9 @@ import { AppState } from 'react-native';
 import { startAliasService, type AliasService } from './aliases/alias-service';
 import { startAnalytics, type Analytics } from './analytics/analytics';
 import { startBackgroundRefresh } from './background-refresh';
-import { EntitlementSchema, getEntitlementQuery } from './billing/entitlement';
+import { entitlementDecoder, getEntitlementQuery } from './billing/entitlement';
 import { watchRoute } from './geoip/route-watcher';
-import { getLocationsQuery, LocationListSchema } from './locations/locations-query';
+import { getLocationsQuery, locationListDecoder } from './locations/locations-query';
 import { DEFAULT_PREFERENCES } from './preferences/preferences';
 import type { Services } from './services';
 import { persistQueries } from './storage/query-cache';
@@ -56,8 +56,8 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const stores = await loadStores(services);
   const { api, queryClient, network } = stores;
   const stopPersisting = await persistQueries(queryClient, [
-    { queryKey: getLocationsQuery(api).queryKey, schema: LocationListSchema },
-    { queryKey: getEntitlementQuery(api).queryKey, schema: EntitlementSchema },
+    { queryKey: getLocationsQuery(api).queryKey, decoder: locationListDecoder },
+    { queryKey: getEntitlementQuery(api).queryKey, decoder: entitlementDecoder },
   ]);
   const renewCredential = createCredentialRenewer(stores);
   const connection = await startConnectionController(stores, renewCredential);

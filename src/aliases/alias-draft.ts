@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import { object, string } from 'decoders';
 
 export const MAX_LABEL_LENGTH = 40;
 const MAX_DESTINATION_LENGTH = 512;
@@ -11,34 +11,31 @@ export function getLabelLength(label: string): number {
   return [...label.trim()].length;
 }
 
-/** Each message is a key under `form.errors` in the `aliases` namespace. */
-const AliasDraftSchema = v.object({
-  destination: v.pipe(
-    v.string(),
-    v.normalize('NFKC'),
-    v.trim(),
-    v.nonEmpty('missingDestination'),
-    v.maxLength(MAX_DESTINATION_LENGTH, 'invalidDestination'),
-    v.regex(ADDRESS_PATTERN, 'invalidDestination'),
-  ),
-  label: v.pipe(
-    v.string(),
-    v.trim(),
-    v.check((label) => getLabelLength(label) <= MAX_LABEL_LENGTH, 'labelTooLong'),
-  ),
-});
+export type AliasDraft = { destination: string; label: string };
 
-export type AliasDraft = v.InferOutput<typeof AliasDraftSchema>;
-
+/** Each value is a key under `form.errors` in the `aliases` namespace. */
 export type DraftErrors = {
   destination?: 'missingDestination' | 'invalidDestination';
   label?: 'labelTooLong';
 };
 
+const destinationDecoder = string
+  .transform((text) => text.normalize('NFKC').trim())
+  .refine((text) => text !== '', 'missingDestination')
+  .refine((text) => text.length <= MAX_DESTINATION_LENGTH, 'invalidDestination')
+  .refine((text) => ADDRESS_PATTERN.test(text), 'invalidDestination');
+
+const labelDecoder = string
+  .transform((text) => text.trim())
+  .refine((text) => getLabelLength(text) <= MAX_LABEL_LENGTH, 'labelTooLong');
+
+const draftDecoder = object({ destination: destinationDecoder, label: labelDecoder });
+
 /** `draft` is null unless `errors` is empty. */
 export function parseDraft(input: AliasDraft): { draft: AliasDraft | null; errors: DraftErrors } {
-  const result = v.safeParse(AliasDraftSchema, input, { abortPipeEarly: true });
-  if (result.success) return { draft: result.output, errors: {} };
-  const entries = result.issues.map((issue) => [v.getDotPath(issue), issue.message]);
+  const { value, error } = draftDecoder.decode(input);
+  if (value) return { draft: value, errors: {} };
+  const fields = error.type === 'object' ? [...error.fields] : [];
+  const entries = fields.filter(([, { text }]) => text).map(([name, { text }]) => [name, text]);
   return { draft: null, errors: Object.fromEntries(entries) };
 }

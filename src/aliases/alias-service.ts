@@ -1,13 +1,13 @@
 import { QueryObserver, queryOptions } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import * as v from 'valibot';
+import { array } from 'decoders';
 
 import { ApiError, hasStatus } from '../api/api-error';
 import { getData } from '../api/send-request';
 import { getEntitlementQuery } from '../billing/entitlement';
 import { isOnline } from '../network/network-state';
 import type { AppStores } from '../stores';
-import { AliasSchema, type Alias } from './alias';
+import { aliasDecoder, type Alias } from './alias';
 import type { AliasDraft } from './alias-draft';
 import { loadAliasStore } from './alias-store';
 
@@ -33,7 +33,7 @@ export async function startAliasService(stores: AppStores) {
     queryKey: ['aliases'],
     queryFn: async () => {
       deleteAbandonedInBackground();
-      return omitAbandoned(await getData(api.device.GET('/aliases'), v.array(AliasSchema)));
+      return omitAbandoned(await getData(api.device.GET('/aliases'), array(aliasDecoder)));
     },
     staleTime: 0,
   });
@@ -94,7 +94,7 @@ export async function startAliasService(stores: AppStores) {
     signal.addEventListener('abort', abandonId);
     try {
       const body = { id, ...draft };
-      const alias = await getData(api.device.POST('/aliases', { body }), AliasSchema);
+      const alias = await getData(api.device.POST('/aliases', { body }), aliasDecoder);
       if (signal.aborted) throw new Error('createAlias was aborted through signal');
       removeUnconfirmedId(id);
       await store.setState({ lastDestination: alias.destination });
@@ -111,7 +111,7 @@ export async function startAliasService(stores: AppStores) {
 
   async function setAliasEnabled(id: string, enabled: boolean): Promise<void> {
     const request = { params: { path: { id } }, body: { enabled } };
-    const alias = await getData(api.device.PATCH('/aliases/{id}', request), AliasSchema);
+    const alias = await getData(api.device.PATCH('/aliases/{id}', request), aliasDecoder);
     updateList((aliases) => aliases.map((other) => (other.id === id ? alias : other)));
   }
 

@@ -1,9 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as v from 'valibot';
+import {
+  array,
+  integer,
+  nullable,
+  number,
+  object,
+  oneOf,
+  record,
+  string,
+  type Decoder,
+} from 'decoders';
 import type { StoreApi } from 'zustand';
 
 import type { components } from '../api/schema.generated';
 import { loadPersistedStore } from '../storage/persisted-store';
+import { withFallback } from '../storage/with-fallback';
 
 export type AnalyticsEvent = components['schemas']['AnalyticsEvent'];
 
@@ -17,22 +28,27 @@ export const ANALYTICS_EVENTS = [
   'alias_created',
 ] as const satisfies AnalyticsEvent[];
 
-const AnalyticsQueueSchema = v.object({
-  counts: v.fallback(v.record(v.picklist(ANALYTICS_EVENTS), v.pipe(v.number(), v.integer())), {}),
+export type AnalyticsQueue = {
+  counts: Partial<Record<AnalyticsEvent, number>>;
   /** Epoch milliseconds of the last upload attempt, or of the first count. Never sent. */
-  periodStartedAt: v.fallback(v.nullable(v.number()), null),
-  crashReports: v.fallback(v.array(v.string()), []),
+  periodStartedAt: number | null;
+  crashReports: string[];
+};
+
+const analyticsQueueDecoder: Decoder<AnalyticsQueue> = object({
+  counts: withFallback<AnalyticsQueue['counts']>(record(oneOf(ANALYTICS_EVENTS), integer), {}),
+  periodStartedAt: withFallback(nullable(number), null),
+  crashReports: withFallback(array(string), []),
 });
 
-export type AnalyticsQueue = v.InferOutput<typeof AnalyticsQueueSchema>;
 export type AnalyticsStore = StoreApi<AnalyticsQueue>;
 
-export const EMPTY_QUEUE: AnalyticsQueue = v.parse(AnalyticsQueueSchema, {});
+export const EMPTY_QUEUE: AnalyticsQueue = analyticsQueueDecoder.verify({});
 
 export function loadAnalyticsStore(): Promise<AnalyticsStore> {
   return loadPersistedStore({
     storage: AsyncStorage,
     key: 'analytics',
-    schema: AnalyticsQueueSchema,
+    decoder: analyticsQueueDecoder,
   });
 }

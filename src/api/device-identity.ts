@@ -1,24 +1,25 @@
 import { randomUUID } from 'expo-crypto';
-import * as v from 'valibot';
+import { nonEmptyString, nullable, object, uuid, type DecoderType } from 'decoders';
 import type { StoreApi } from 'zustand';
 
 import type { SecureStorage } from '../services';
 import { loadPersistedStore } from '../storage/persisted-store';
+import { withFallback } from '../storage/with-fallback';
 import { hasStatus } from './api-error';
 
-const DeviceIdentitySchema = v.object({
-  deviceId: v.pipe(v.string(), v.uuid()),
-  token: v.pipe(v.string(), v.nonEmpty()),
+const deviceIdentityDecoder = object({
+  deviceId: uuid,
+  token: nonEmptyString,
 });
-const StoredIdentitySchema = v.object({
-  identity: v.fallback(v.nullable(DeviceIdentitySchema), null),
+const storedIdentityDecoder = object({
+  identity: withFallback(nullable(deviceIdentityDecoder), null),
 });
 
-export type DeviceIdentity = v.InferOutput<typeof DeviceIdentitySchema>;
+export type DeviceIdentity = DecoderType<typeof deviceIdentityDecoder>;
 export type IdentityStore = StoreApi<{ identity: DeviceIdentity | null }>;
 
 export function loadIdentityStore(storage: SecureStorage): Promise<IdentityStore> {
-  return loadPersistedStore({ storage, key: 'device-identity', schema: StoredIdentitySchema });
+  return loadPersistedStore({ storage, key: 'device-identity', decoder: storedIdentityDecoder });
 }
 
 /** Returns a function that yields the identity. Concurrent calls share one registration. */

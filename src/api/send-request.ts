@@ -1,11 +1,11 @@
-import * as v from 'valibot';
+import { object, string, type Decoder } from 'decoders';
 
 import { ApiError } from './api-error';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
-const JsonSchema = v.pipe(v.string(), v.parseJson());
-const ErrorBodySchema = v.pipe(JsonSchema, v.object({ code: v.string() }));
+export const jsonDecoder = string.transform((text): unknown => JSON.parse(text));
+const errorBodyDecoder = jsonDecoder.pipe(object({ code: string }));
 
 type Send = (signal: AbortSignal) => Promise<Response>;
 
@@ -29,21 +29,22 @@ export async function sendRequest(send: Send): Promise<Response> {
   const { response, body } = await readResponse(send);
   const { status, headers } = response;
   if (status === 204) return new Response(null, { status, headers });
-  if (status < 300 && v.safeParse(JsonSchema, body).success) {
+  if (status < 300 && jsonDecoder.decode(body).ok) {
     return new Response(body, { status, headers });
   }
 
-  const errorBody = v.safeParse(ErrorBodySchema, body);
-  if (!errorBody.success) throw new ApiError('invalidResponse');
-  throw new ApiError('refused', { status, code: errorBody.output.code });
+  const errorBody = errorBodyDecoder.value(body);
+  if (!errorBody) throw new ApiError('invalidResponse');
+  throw new ApiError('refused', { status, code: errorBody.code });
 }
 
-/** Returns the body of a client call. With `schema`, a body of another shape is an ApiError. */
+/** Returns the body of a client call. With `decoder`, a body of another shape is an ApiError. */
 export async function getData<Data>(
   call: Promise<{ data?: Data }>,
-  schema?: v.GenericSchema<Data>,
+  decoder?: Decoder<Data>,
 ): Promise<Data> {
   const { data } = await call;
-  if (data === undefined || (schema && !v.is(schema, data))) throw new ApiError('invalidResponse');
+  if (data === undefined || (decoder && !decoder.decode(data).ok))
+    throw new ApiError('invalidResponse');
   return data;
 }

@@ -1,6 +1,6 @@
 import { queryOptions, type QueryState } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
-import * as v from 'valibot';
+import { boolean, nullable, object, string, type Decoder } from 'decoders';
 
 import type { Api } from '../api/api-client';
 import type { components } from '../api/schema.generated';
@@ -8,12 +8,12 @@ import { getData } from '../api/send-request';
 
 export type Entitlement = components['schemas']['Entitlement'];
 
-export const EntitlementSchema: v.GenericSchema<Entitlement> = v.object({
-  active: v.boolean(),
-  productId: v.nullable(v.string()),
-  expiresAt: v.nullable(v.string()),
-  willRenew: v.boolean(),
-  checkedAt: v.string(),
+export const entitlementDecoder: Decoder<Entitlement> = object({
+  active: boolean,
+  productId: nullable(string),
+  expiresAt: nullable(string),
+  willRenew: boolean,
+  checkedAt: string,
 });
 
 const CACHE_LIFETIME_MS = 7 * millisecondsInDay;
@@ -21,7 +21,7 @@ const CACHE_LIFETIME_MS = 7 * millisecondsInDay;
 export function getEntitlementQuery(api: Api) {
   return queryOptions({
     queryKey: ['entitlement'],
-    queryFn: () => getData(api.device.GET('/entitlement'), EntitlementSchema),
+    queryFn: () => getData(api.device.GET('/entitlement'), entitlementDecoder),
     gcTime: Infinity,
   });
 }

@@ -3,7 +3,7 @@ import { getData } from '../api/send-request';
 import type { Runtime } from '../runtime';
 import type { AppStores } from '../stores';
 import { BillingError, type StoreTransaction } from './billing-service';
-import { EntitlementSchema, getEntitlementQuery, type Entitlement } from './entitlement';
+import { entitlementDecoder, getEntitlementQuery, type Entitlement } from './entitlement';
 
 type SubmissionOutcome =
   | 'activated'
@@ -32,7 +32,7 @@ async function postReceipt(
 ): Promise<Entitlement> {
   const entitlement = await getData(
     api.device.POST('/entitlement', { body: { store, receipt } }),
-    EntitlementSchema,
+    entitlementDecoder,
   );
   const { queryKey } = getEntitlementQuery(api);
   queryClient.setQueryData(queryKey, entitlement);

@@ -1,18 +1,17 @@
-import * as v from 'valibot';
+import { object, oneOf, type DecoderType } from 'decoders';
 
 import type { DeviceIdentity } from '../api/device-identity';
+import { jsonDecoder } from '../api/send-request';
 import type { Services } from '../services';
 
 export const MIN_RETRY_DELAY_MS = 1_000;
 export const MAX_RETRY_DELAY_MS = 60_000;
 
-const EventSchema = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ type: v.picklist(['entitlementChanged', 'serversChanged']) }),
+const eventDecoder = jsonDecoder.pipe(
+  object({ type: oneOf(['entitlementChanged', 'serversChanged']) }),
 );
 
-export type ServerEventType = v.InferOutput<typeof EventSchema>['type'];
+export type ServerEventType = DecoderType<typeof eventDecoder>['type'];
 
 /** Exponential, with jitter so that clients do not all return at once after an API restart. */
 function getRetryDelay(failureCount: number): number {
@@ -32,8 +31,8 @@ export function openEventSocket(
 
   function handleMessage({ data }: MessageEvent): void {
     failureCount = 0;
-    const event = v.safeParse(EventSchema, data);
-    if (event.success) onEvent(event.output.type);
+    const event = eventDecoder.value(data);
+    if (event) onEvent(event.type);
   }
 
   function openSocket(): void {

@@ -1,5 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
-import * as v from 'valibot';
+import { array, boolean, nullable, number, object, oneOf, string, type Decoder } from 'decoders';
 
 import type { Api } from '../api/api-client';
 import type { components } from '../api/schema.generated';
@@ -10,24 +10,24 @@ export type Region = ServerLocation['region'];
 
 export const REGIONS = ['NA', 'EU', 'OTHER'] as const satisfies Region[];
 
-export const ServerLocationSchema: v.GenericSchema<ServerLocation> = v.object({
-  id: v.string(),
-  countryCode: v.string(),
-  city: v.string(),
-  region: v.picklist(REGIONS),
-  hostname: v.string(),
-  remoteId: v.string(),
-  premium: v.boolean(),
-  load: v.number(),
-  suggestedRank: v.nullable(v.number()),
+export const serverLocationDecoder: Decoder<ServerLocation> = object({
+  id: string,
+  countryCode: string,
+  city: string,
+  region: oneOf(REGIONS),
+  hostname: string,
+  remoteId: string,
+  premium: boolean,
+  load: number,
+  suggestedRank: nullable(number),
 });
 
-export const LocationListSchema = v.array(ServerLocationSchema);
+export const locationListDecoder = array(serverLocationDecoder);
 
 export function getLocationsQuery(api: Api) {
   return queryOptions({
     queryKey: ['locations'],
-    queryFn: () => getData(api.anonymous.GET('/servers'), LocationListSchema),
+    queryFn: () => getData(api.anonymous.GET('/servers'), locationListDecoder),
     gcTime: Infinity,
   });
 }

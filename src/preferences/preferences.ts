@@ -1,33 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as v from 'valibot';
+import { array, boolean, nullable, object, oneOf, string, type DecoderType } from 'decoders';
 import type { StoreApi } from 'zustand';
 
 import { LANGUAGES } from '../i18n/languages';
 import { loadPersistedStore } from '../storage/persisted-store';
+import { withFallback } from '../storage/with-fallback';
 
-const PreferencesSchema = v.object({
+const preferencesDecoder = object({
   /** Null selects the suggested location. */
-  selectedServerId: v.fallback(v.nullable(v.string()), null),
-  killSwitch: v.fallback(v.boolean(), true),
-  autoConnectUntrusted: v.fallback(v.boolean(), false),
-  language: v.fallback(v.picklist(['system', ...LANGUAGES]), 'system'),
+  selectedServerId: withFallback(nullable(string), null),
+  killSwitch: withFallback(boolean, true),
+  autoConnectUntrusted: withFallback(boolean, false),
+  language: withFallback(oneOf(['system', ...LANGUAGES]), 'system'),
   /** The app contacts no server while this is false. */
-  onboardingDone: v.fallback(v.boolean(), false),
-  trustedSsids: v.fallback(v.array(v.string()), []),
-  favouriteLocationIds: v.fallback(v.array(v.string()), []),
-  blockTrackers: v.fallback(v.boolean(), false),
-  analyticsEnabled: v.fallback(v.boolean(), false),
+  onboardingDone: withFallback(boolean, false),
+  trustedSsids: withFallback(array(string), []),
+  favouriteLocationIds: withFallback(array(string), []),
+  blockTrackers: withFallback(boolean, false),
+  analyticsEnabled: withFallback(boolean, false),
 });
 
-export type Preferences = v.InferOutput<typeof PreferencesSchema>;
+export type Preferences = DecoderType<typeof preferencesDecoder>;
 export type PreferencesStore = StoreApi<Preferences>;
 
-export const DEFAULT_PREFERENCES: Preferences = v.parse(PreferencesSchema, {});
+export const DEFAULT_PREFERENCES: Preferences = preferencesDecoder.verify({});
 
 export function loadPreferences(): Promise<PreferencesStore> {
   return loadPersistedStore({
     storage: AsyncStorage,
     key: 'preferences',
-    schema: PreferencesSchema,
+    decoder: preferencesDecoder,
   });
 }

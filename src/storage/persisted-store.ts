@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import type { Decoder } from 'decoders';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -11,23 +11,23 @@ type PersistedStoreOptions<State> = {
   /** AsyncStorage or the keychain. */
   storage: SecureStorage;
   key: string;
-  /** An object schema with a fallback for each field, so that one corrupt field spares the rest. */
-  schema: v.GenericSchema<unknown, State>;
+  /** An object decoder with a fallback for each field, so that one corrupt field spares the rest. */
+  decoder: Decoder<State>;
 };
 
-/** Loads a store that saves each change. Unreadable data yields the schema's fallbacks. */
+/** Loads a store that saves each change. Unreadable data yields the decoder's fallbacks. */
 export async function loadPersistedStore<State>({
   storage,
   key,
-  schema,
+  decoder,
 }: PersistedStoreOptions<State>): Promise<StoreApi<State>> {
   const store = createStore<State>()(
-    persist(() => v.parse(schema, {}), {
+    persist(() => decoder.verify({}), {
       name: key,
       storage: createJSONStorage(() => storage),
       version: STORAGE_VERSION,
-      migrate: (storedState) => v.parse(schema, storedState),
-      merge: (storedState) => v.parse(schema, storedState ?? {}),
+      migrate: (storedState) => decoder.verify(storedState),
+      merge: (storedState) => decoder.verify(storedState ?? {}),
       skipHydration: true,
     }),
   );

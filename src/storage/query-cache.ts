@@ -2,21 +2,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
-import * as v from 'valibot';
+import { array, constant, object, string, unknown, type Decoder } from 'decoders';
 
 import { STORAGE_VERSION } from './persisted-store';
 
-export type PersistedQuery = { queryKey: QueryKey; schema: v.GenericSchema };
+export type PersistedQuery = { queryKey: QueryKey; decoder: Decoder<unknown> };
 
-const StoredCacheSchema = v.object({
-  buster: v.literal(String(STORAGE_VERSION)),
-  clientState: v.object({
-    queries: v.array(v.object({ queryHash: v.string(), state: v.object({ data: v.unknown() }) })),
+const storedCacheDecoder = object({
+  buster: constant(String(STORAGE_VERSION)),
+  clientState: object({
+    queries: array(object({ queryHash: string, state: object({ data: unknown }) })),
   }),
 });
 
 /**
- * Restores the data of `queries` that passes its schema, and saves each later change. Other
+ * Restores the data of `queries` that passes its decoder, and saves each later change. Other
  * queries stay in memory. Returns the function that stops saving.
  */
 export async function persistQueries(
@@ -25,12 +25,12 @@ export async function persistQueries(
 ): Promise<() => void> {
   const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries' });
   const storedCache = await Promise.resolve(persister.restoreClient()).catch(() => undefined);
-  const storedQueries = v.is(StoredCacheSchema, storedCache) ? storedCache.clientState.queries : [];
+  const storedQueries = storedCacheDecoder.value(storedCache)?.clientState.queries ?? [];
 
-  for (const { queryKey, schema } of queries) {
+  for (const { queryKey, decoder } of queries) {
     const data = storedQueries.find((query) => query.queryHash === hashKey(queryKey))?.state.data;
     // `updatedAt: 0` marks the data stale, so each launch refreshes it.
-    if (v.is(schema, data)) queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
+    if (decoder.decode(data).ok) queryClient.setQueryData(queryKey, data, { updatedAt: 0 });
   }
 
   const persistedHashes = queries.map(({ queryKey }) => hashKey(queryKey));

@@ -1,22 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as v from 'valibot';
+import { nullable, number, object, oneOf, type DecoderType } from 'decoders';
 import type { StoreApi } from 'zustand';
 
-import { ServerLocationSchema, type ServerLocation } from '../locations/locations-query';
+import { serverLocationDecoder, type ServerLocation } from '../locations/locations-query';
 import { loadPersistedStore } from '../storage/persisted-store';
+import { withFallback } from '../storage/with-fallback';
 import type { TunnelState, VpnStatus } from './vpn-service';
 
-const SavedConnectionSchema = v.object({
+const savedConnectionDecoder = object({
   /** The user's last action. */
-  intent: v.fallback(v.picklist(['none', 'connect', 'disconnect', 'pause']), 'none'),
+  intent: withFallback(oneOf(['none', 'connect', 'disconnect', 'pause']), 'none'),
   /** Epoch milliseconds. Null unless `intent` is `pause`. */
-  pausedUntil: v.fallback(v.nullable(v.number()), null),
+  pausedUntil: withFallback(nullable(number), null),
   /** The location in the profile. It stays fixed during a session, when Suggested may change. */
-  location: v.fallback(v.nullable(ServerLocationSchema), null),
+  location: withFallback(nullable(serverLocationDecoder), null),
 });
 
 /** The part of the state that survives a relaunch. */
-export type SavedConnection = v.InferOutput<typeof SavedConnectionSchema>;
+export type SavedConnection = DecoderType<typeof savedConnectionDecoder>;
 export type SavedConnectionStore = StoreApi<SavedConnection>;
 export type Intent = SavedConnection['intent'];
 
@@ -24,7 +25,7 @@ export function loadSavedConnection(): Promise<SavedConnectionStore> {
   return loadPersistedStore({
     storage: AsyncStorage,
     key: 'connection',
-    schema: SavedConnectionSchema,
+    decoder: savedConnectionDecoder,
   });
 }
 

@@ -1,31 +1,32 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import * as v from 'valibot';
+import { nullable, object, string, type Decoder } from 'decoders';
 import type { StoreApi } from 'zustand';
 
 import type { components } from '../api/schema.generated';
 import { getData } from '../api/send-request';
 import type { SecureStorage } from '../services';
 import { loadPersistedStore } from '../storage/persisted-store';
+import { withFallback } from '../storage/with-fallback';
 import type { AppStores } from '../stores';
 
 export type VpnCredential = components['schemas']['VpnCredential'];
 export type CredentialStore = StoreApi<{ credential: VpnCredential | null }>;
 
-const CredentialSchema: v.GenericSchema<VpnCredential> = v.object({
-  deviceId: v.string(),
-  username: v.string(),
-  password: v.string(),
-  issuedAt: v.string(),
-  expiresAt: v.string(),
+const credentialDecoder: Decoder<VpnCredential> = object({
+  deviceId: string,
+  username: string,
+  password: string,
+  issuedAt: string,
+  expiresAt: string,
 });
-const StoredCredentialSchema = v.object({
-  credential: v.fallback(v.nullable(CredentialSchema), null),
+const storedCredentialDecoder = object({
+  credential: withFallback(nullable(credentialDecoder), null),
 });
 
 const RENEWAL_AGE_MS = 30 * millisecondsInDay;
 
 export function loadCredentialStore(storage: SecureStorage): Promise<CredentialStore> {
-  return loadPersistedStore({ storage, key: 'vpn-credential', schema: StoredCredentialSchema });
+  return loadPersistedStore({ storage, key: 'vpn-credential', decoder: storedCredentialDecoder });
 }
 
 export function isCredentialValid(credential: VpnCredential | null, now: number): boolean {
@@ -53,7 +54,7 @@ export function createCredentialRenewer({ api, credentialStore }: AppStores): ()
     const credential = await api.callAsDevice((client, deviceId) =>
       getData(
         client.POST('/credential', { body: { deviceId, currentUsername } }),
-        CredentialSchema,
+        credentialDecoder,
       ),
     );
     credentialStore.setState({ credential });
