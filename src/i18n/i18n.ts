@@ -5,8 +5,13 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { isolateLeftToRight } from './direction-marks';
+import { ar } from './locales/ar';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
 import { he } from './locales/he';
+import { ja } from './locales/ja';
+import { ptBR } from './locales/pt-BR';
 import { ru } from './locales/ru';
 
 declare module 'i18next' {
@@ -16,7 +21,7 @@ declare module 'i18next' {
   }
 }
 
-export const resources = { en, ru, he };
+export const resources = { en, es, 'pt-BR': ptBR, fr, ru, ja, ar, he };
 
 export const i18n = createInstance();
 
