@@ -54,6 +54,23 @@ def test_interrupted_snapshot_leaves_no_cursor(replica):
     assert get_cursor(replica) is None
 
 
+@pytest.mark.parametrize(
+    "removal",
+    [
+        ChangeBatch(credentials=[], removed_usernames=["erased"], cursor="2"),
+        SnapshotPage(after="", through="erased", credentials=[], cursor=None),
+    ],
+    ids=["batch", "snapshot"],
+)
+def test_removed_username_is_erased_from_the_files(replica, replica_path, removal):
+    store_snapshot(replica, "erased", "retained")
+
+    apply_message(replica, removal)
+
+    content = b"".join(path.read_bytes() for path in replica_path.parent.iterdir())
+    assert (b"erased" in content, b"retained" in content) == (False, True)
+
+
 def test_missing_and_expired_usernames_are_invalid(replica):
     store_snapshot(replica, "valid", expired=100)
 

@@ -8,10 +8,14 @@ from pathlib import Path
 
 from duskway.gateway.protocol import ChangeBatch, CredentialRow, SnapshotPage, SyncMessage
 
+# How long a checkpoint waits for readers, each of which runs a single short query.
+BUSY_TIMEOUT_SECONDS = 1
+
 # WAL mode lets FreeRADIUS read while the agent writes.
 SCHEMA = """
 PRAGMA journal_mode = WAL;
 PRAGMA synchronous = NORMAL;
+PRAGMA secure_delete = ON;
 CREATE TABLE IF NOT EXISTS credentials (
     username TEXT PRIMARY KEY,
     nt_hash TEXT NOT NULL,
@@ -25,7 +29,7 @@ CREATE TABLE IF NOT EXISTS sync_state (id INTEGER PRIMARY KEY CHECK (id = 1), cu
 def open_replica(path: Path) -> Iterator[sqlite3.Connection]:
     """Open the replica for writing, and create it if it is missing."""
     path.touch(mode=0o640)
-    with closing(sqlite3.connect(path)) as writer:
+    with closing(sqlite3.connect(path, timeout=BUSY_TIMEOUT_SECONDS)) as writer:
         writer.executescript(SCHEMA)
         # The last connection to close deletes the -wal and -shm files unless it is read-only.
         # FreeRADIUS cannot recreate them, and must keep working while the agent is stopped.
@@ -66,29 +70,30 @@ def apply_message(replica: sqlite3.Connection, message: SyncMessage) -> None:
     """Store the credentials and the cursor of `message` in one transaction."""
     with replica:
         if isinstance(message, SnapshotPage):
-            _delete_page_range(replica, message)
+            deleted_count = _delete_page_range(replica, message)
         else:
-            _delete_removed(replica, message)
+            deleted_count = _delete_removed(replica, message)
         _store_credentials(replica, message.credentials)
         _store_cursor(replica, message.cursor)
+    if deleted_count:
+        # Deleted credentials stay readable in the write-ahead log until it is truncated.
+        replica.execute("PRAGMA wal_checkpoint(TRUNCATE)").fetchone()
 
 
-def _delete_page_range(replica: sqlite3.Connection, page: SnapshotPage) -> None:
+def _delete_page_range(replica: sqlite3.Connection, page: SnapshotPage) -> int:
     # Replacing one range at a time keeps every valid credential readable during a snapshot.
     if page.through is None:
-        replica.execute("DELETE FROM credentials WHERE username > ?", (page.after,))
-    else:
-        replica.execute(
-            "DELETE FROM credentials WHERE username > ? AND username <= ?",
-            (page.after, page.through),
-        )
+        return replica.execute("DELETE FROM credentials WHERE username > ?", (page.after,)).rowcount
+    return replica.execute(
+        "DELETE FROM credentials WHERE username > ? AND username <= ?", (page.after, page.through)
+    ).rowcount
 
 
-def _delete_removed(replica: sqlite3.Connection, batch: ChangeBatch) -> None:
-    replica.executemany(
+def _delete_removed(replica: sqlite3.Connection, batch: ChangeBatch) -> int:
+    return replica.executemany(
         "DELETE FROM credentials WHERE username = ?",
         [(username,) for username in batch.removed_usernames],
-    )
+    ).rowcount
 
 
 def _store_credentials(replica: sqlite3.Connection, credentials: list[CredentialRow]) -> None:
