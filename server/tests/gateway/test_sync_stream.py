@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import aclosing
 from datetime import UTC, datetime, time, timedelta
 
 import pytest
@@ -7,7 +8,7 @@ from sqlalchemy import delete, select, text
 from duskway.devices.models import Device
 from duskway.gateway.jobs import prune_credential_changes
 from duskway.gateway.models import CredentialChange
-from duskway.gateway.replica import apply_message, get_cursor
+from duskway.gateway.replica import apply_message, get_cursor, has_completed_first_sync
 from duskway.gateway.sync_stream import SyncStream
 from duskway.subscriptions.models import SubscriberDevice
 from tests.gateway.database_rows import commit_credential, commit_subscriber
@@ -100,6 +101,43 @@ async def test_changes_to_sent_pages_reach_the_replica(session, stream_messages,
             await commit_credential(session, username="a")
 
     assert read_expiries(replica_path).keys() == set("acde")
+
+
+async def test_revocation_does_not_wait_for_the_snapshot(session, stream_messages, replica_path):
+    first, *_ = [await commit_credential(session, username=name) for name in "abcde"]
+    async with aclosing(stream_messages()) as messages:
+        await anext(messages)
+        await session.delete(first)
+        await session.commit()
+
+        await anext(messages)
+
+    assert read_expiries(replica_path).keys() == {"b"}
+
+
+async def test_snapshot_interrupted_after_a_change_is_completed(
+    session, stream_messages, synchronize
+):
+    for username in "bcdef":
+        await commit_credential(session, username=username)
+    async with aclosing(stream_messages()) as messages:
+        await anext(messages)
+        await commit_credential(session, username="a")
+        await anext(messages)
+
+    assert (await synchronize()).keys() == set("abcdef")
+
+
+async def test_continuous_changes_do_not_starve_the_snapshot(session, stream_messages, replica):
+    for username in "vwxyz":
+        await commit_credential(session, username=username)
+
+    async with aclosing(stream_messages()) as messages:
+        for index in range(5):
+            await anext(messages)
+            await commit_credential(session, username=f"a{index}")
+
+    assert has_completed_first_sync(replica)
 
 
 async def test_snapshot_never_hides_a_valid_credential(

@@ -26,12 +26,15 @@ class SnapshotPage(BaseModel):
 
 
 class ChangeBatch(BaseModel):
-    """The current state of the credentials that changed up to `cursor`."""
+    """The current state of the credentials that changed up to `cursor`.
+
+    A batch between the pages of a snapshot has no `cursor`.
+    """
 
     type: Literal["changes"] = "changes"
     credentials: list[CredentialRow]
     removed_usernames: list[str]
-    cursor: str
+    cursor: str | None
 
 
 class LoadReport(BaseModel):

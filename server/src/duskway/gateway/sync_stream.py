@@ -2,6 +2,7 @@
 
 Both carry a credential's current state rather than its history. Replaying a change is therefore
 harmless, and a snapshot needs no long transaction: the changes since its start correct it.
+They are sent between its pages, so that a revocation or a purchase does not wait for the last one.
 """
 
 import uuid
@@ -48,16 +49,18 @@ class SyncStream:
         self._page_size = page_size
         # The last username sent by the snapshot in progress, if there is one.
         self._snapshot_position: str | None = None
+        # Set after a batch, so that continuous changes cannot starve a snapshot.
+        self._is_page_due = False
 
     async def read_message(self, session: AsyncSession, premium: bool) -> SyncMessage | None:
         """Return the next message, or None if the replica is current."""
         if self._cursor is None or self._cursor.premium != premium:
             return await self._start_snapshot(session, premium)
-        if self._snapshot_position is not None:
-            return await self._read_page(session, self._cursor, self._snapshot_position)
         changes = await self._list_changes(session, self._cursor)
         if changes is None:
             return await self._start_snapshot(session, premium)
+        if self._snapshot_position is not None and (self._is_page_due or not changes):
+            return await self._read_page(session, self._cursor, self._snapshot_position)
         return await self._read_batch(session, premium, changes) if changes else None
 
     async def _start_snapshot(self, session: AsyncSession, premium: bool) -> SnapshotPage:
@@ -67,15 +70,16 @@ class SyncStream:
         self._cursor = Cursor(premium, latest.id, latest.nonce) if latest else Cursor(premium)
         return await self._read_page(session, self._cursor, after="")
 
-    async def _read_page(self, session: AsyncSession, start: Cursor, after: str) -> SnapshotPage:
-        credentials = await list_credentials_after(session, start.premium, after, self._page_size)
+    async def _read_page(self, session: AsyncSession, cursor: Cursor, after: str) -> SnapshotPage:
+        credentials = await list_credentials_after(session, cursor.premium, after, self._page_size)
         is_last_page = len(credentials) < self._page_size
         self._snapshot_position = None if is_last_page else credentials[-1][0]
+        self._is_page_due = False
         return SnapshotPage(
             after=after,
             through=self._snapshot_position,
             credentials=credentials,
-            cursor=str(start) if is_last_page else None,
+            cursor=str(cursor) if is_last_page else None,
         )
 
     async def _list_changes(
@@ -100,8 +104,9 @@ class SyncStream:
         usernames = {change.username for change in changes if change.username is not None}
         credentials = await find_credentials(session, premium, usernames)
         self._cursor = Cursor(premium, changes[-1].id, changes[-1].nonce)
+        self._is_page_due = True
         return ChangeBatch(
             credentials=credentials,
             removed_usernames=sorted(usernames - {username for username, _, _ in credentials}),
-            cursor=str(self._cursor),
+            cursor=str(self._cursor) if self._snapshot_position is None else None,
         )
