@@ -53,13 +53,13 @@ async def test_silent_gateway_is_unlisted(session, locations, checker):
     assert await get_listed_ids(session) == {"fr-paris"}
 
 
-async def test_only_gateway_is_unlisted_when_silent(session, locations, checker):
+async def test_proxy_outage_does_not_unlist_the_only_gateway(session, locations, checker):
     await session.delete(await session.get(Location, "fr-paris"))
     await session.commit()
 
     await run_checks(checker, start=0, duration=TIMEOUT)
 
-    assert await get_listed_ids(session) == set()
+    assert await get_listed_ids(session) == {"jp-tokyo"}
 
 
 async def test_report_lists_a_gateway_again(session, locations, checker):
@@ -79,7 +79,7 @@ async def test_restarted_api_gives_gateways_the_full_timeout(session, locations,
 async def test_database_outage_restarts_the_timeout(session, locations, checker, monkeypatch):
     await run_checks(checker, start=0, duration=TIMEOUT - INTERVAL)
     with monkeypatch.context() as outage:
-        outage.setattr("sqlalchemy.ext.asyncio.AsyncSession.scalars", raise_connection_error)
+        outage.setattr("sqlalchemy.ext.asyncio.AsyncSession.scalar", raise_connection_error)
         with pytest.raises(ConnectionError):
             await checker.check_gateways(TIMEOUT)
 

@@ -76,11 +76,19 @@ class LivenessChecker:
 
 
 async def _are_all_silent(session: AsyncSession) -> bool:
-    """Tell whether several listed gateways fell silent at once, as when the proxy is down."""
-    is_recent = GatewayHeartbeat.reported_at > func.now() - timedelta(seconds=MAX_PAUSE_SECONDS)
-    query = select(is_recent).join_from(GatewayHeartbeat, Location).where(Location.is_online)
-    recent_flags = list(await session.scalars(query))
-    return len(recent_flags) > 1 and not any(recent_flags)
+    """Tell whether no listed gateway reports.
+
+    That cannot be told apart from an outage of the API's proxy, which must not empty the list.
+    """
+    recent_reports = (
+        select(GatewayHeartbeat)
+        .join(Location)
+        .where(
+            Location.is_online,
+            GatewayHeartbeat.reported_at > func.now() - timedelta(seconds=MAX_PAUSE_SECONDS),
+        )
+    )
+    return not await session.scalar(select(recent_reports.exists()))
 
 
 async def _unlist_silent_gateways(session: AsyncSession) -> None:
