@@ -10,8 +10,9 @@ from dev.server.seed import seed_locations
 from dev.server.serving import serve_with_cors
 from dev.server.store_verifier import create_dev_store_verifiers
 from duskway.app import create_app
-from duskway.database import DatabaseUnavailableError, SessionFactory, open_session_factory
-from duskway.jobs import JOBS, Job
+from duskway.commands import exit_on_database_outage
+from duskway.database import SessionFactory, open_session_factory
+from duskway.jobs import JOB_QUERY_TIMEOUT_SECONDS, JOBS, Job
 from duskway.logs import configure_logging
 from duskway.migrations import migrate_database
 from duskway.settings import ApiSettings
@@ -32,7 +33,10 @@ async def repeat_job(job: Job, session_factory: SessionFactory, verifiers: Store
 async def run_services(settings: ApiSettings) -> None:
     verifiers = create_dev_store_verifiers()
     app = create_app(settings, verifiers)
-    async with open_session_factory(settings.database_url) as session_factory, run_mail_services():
+    async with (
+        open_session_factory(settings.database_url, JOB_QUERY_TIMEOUT_SECONDS) as session_factory,
+        run_mail_services(),
+    ):
         async with session_factory.begin() as session:
             await seed_locations(session)
         jobs = [asyncio.create_task(repeat_job(job, session_factory, verifiers)) for job in JOBS]
@@ -46,11 +50,8 @@ async def run_services(settings: ApiSettings) -> None:
 
 def main() -> None:
     configure_logging()
-    with apply_dev_environment() as settings:
-        try:
-            asyncio.run(create_database_if_missing(settings.database_url))
-        except DatabaseUnavailableError as error:
-            raise SystemExit(str(error)) from None
+    with apply_dev_environment() as settings, exit_on_database_outage():
+        asyncio.run(create_database_if_missing(settings.database_url))
         migrate_database(settings.database_url)
         asyncio.run(run_services(settings))
 

@@ -13,6 +13,16 @@ from duskway.models import metadata
 from duskway.settings import ApiSettings
 from tests.support.clients import create_client, register_device, serve_app, start_app
 
+# Much faster than TRUNCATE, which replaces files. The change log is emptied last, after the
+# deferred triggers of the other deletions have appended to it.
+DELETE_ALL_ROWS = text(f"""
+    DO $$ BEGIN
+        {" ".join(f"DELETE FROM {table.name};" for table in reversed(metadata.sorted_tables))}
+        SET CONSTRAINTS ALL IMMEDIATE;
+        DELETE FROM credential_changes;
+    END $$
+""")
+
 
 @pytest.fixture(scope="session")
 def migrated_database_url():
@@ -23,16 +33,15 @@ def migrated_database_url():
 
 @pytest.fixture(scope="session")
 async def shared_session_factory(migrated_database_url):
-    async with open_session_factory(migrated_database_url) as factory:
+    async with open_session_factory(migrated_database_url, query_timeout_seconds=None) as factory:
         yield factory
 
 
 @pytest.fixture
 async def database_url(migrated_database_url, shared_session_factory):
     """The URL of this pytest worker's database, with every table empty."""
-    table_names = ", ".join(metadata.tables)
     async with shared_session_factory.begin() as session:
-        await session.execute(text(f"TRUNCATE {table_names} RESTART IDENTITY"))
+        await session.execute(DELETE_ALL_ROWS)
     return migrated_database_url
 
 

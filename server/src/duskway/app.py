@@ -72,6 +72,8 @@ def assemble_app(
         version=version("duskway"),
         lifespan=lifespan,
         openapi_url=None,
+        # Behind the TLS proxy, the redirect would lead to an http:// URL.
+        redirect_slashes=False,
         responses=describe_errors(400, 413, 422, 429, 503),
         generate_unique_id_function=lambda route: route.name,
         # Spans and log records of FastAPI's OpenTelemetry support describe single requests.

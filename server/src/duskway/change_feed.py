@@ -16,7 +16,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
-from duskway.database import connect_database
+from duskway.database import QUERY_TIMEOUT_SECONDS, connect_database
 
 logger = logging.getLogger(__name__)
 
@@ -30,7 +30,7 @@ async def publish_change(session: AsyncSession, topic: str) -> None:
     await session.execute(select(func.pg_notify(CHANNEL, topic)))
 
 
-class Subscription:
+class TopicSubscription:
     def __init__(self) -> None:
         self._changed_topics: set[str] = set()
         self._has_changes = asyncio.Event()
@@ -53,12 +53,12 @@ class Subscription:
 class ChangeFeed:
     def __init__(self, database_url: str) -> None:
         self._database_url = database_url
-        self._subscriptions: dict[str, set[Subscription]] = {}
+        self._subscriptions: dict[str, set[TopicSubscription]] = {}
 
     @contextmanager
-    def subscribe(self, *topics: str) -> Iterator[Subscription]:
+    def subscribe(self, *topics: str) -> Iterator[TopicSubscription]:
         """Subscribe to `topics`. Subscribe before reading the state, or a change can be missed."""
-        subscription = Subscription()
+        subscription = TopicSubscription()
         for topic in topics:
             self._subscriptions.setdefault(topic, set()).add(subscription)
         try:
@@ -92,7 +92,7 @@ class ChangeFeed:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_closed(self, listening: asyncio.Event) -> None:
-        connection = await connect_database(self._database_url)
+        connection = await connect_database(self._database_url, QUERY_TIMEOUT_SECONDS)
         try:
             closed = asyncio.Event()
             connection.add_termination_listener(lambda _: closed.set())
@@ -106,7 +106,7 @@ class ChangeFeed:
                 with suppress(TimeoutError):
                     await asyncio.wait_for(closed.wait(), PING_INTERVAL_SECONDS)
                 # Raises on a closed connection, and on one whose peer vanished without a reset.
-                await connection.execute("SELECT 1", timeout=PING_INTERVAL_SECONDS)
+                await connection.execute("SELECT 1")
         finally:
             connection.terminate()
 

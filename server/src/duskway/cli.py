@@ -3,10 +3,11 @@
 import json
 
 import typer
+from alembic.util import CommandError
 
 from duskway.analytics.cli import show_analytics
 from duskway.app import create_openapi_document
-from duskway.database import DatabaseUnavailableError
+from duskway.commands import exit_on_database_outage
 from duskway.gateway.cli import cli as gateway_cli
 from duskway.geoip.cli import cli as geoip_cli
 from duskway.locations.cli import cli as locations_cli
@@ -26,10 +27,11 @@ cli.command("analytics")(show_analytics)
 @cli.command("migrate")
 def run_migrations() -> None:
     """Bring the schema of the database at DATABASE_URL up to date."""
-    try:
-        migrate_database(load_settings(DatabaseSettings).database_url)
-    except DatabaseUnavailableError as error:
-        raise SystemExit(str(error)) from None
+    with exit_on_database_outage():
+        try:
+            migrate_database(load_settings(DatabaseSettings).database_url)
+        except CommandError as error:
+            raise SystemExit(f"Cannot migrate DATABASE_URL with this release: {error}") from None
 
 
 @cli.command("openapi")

@@ -1,7 +1,8 @@
 """Helpers for the commands of the `duskway` command line."""
 
 import asyncio
-from collections.abc import Awaitable, Callable, Sequence
+from collections.abc import Awaitable, Callable, Iterator, Sequence
+from contextlib import contextmanager
 from typing import TypeVar
 
 import typer
@@ -13,6 +14,14 @@ from duskway.settings import DatabaseSettings, load_settings
 ResultT = TypeVar("ResultT")
 
 
+@contextmanager
+def exit_on_database_outage() -> Iterator[None]:
+    try:
+        yield
+    except DatabaseUnavailableError as error:
+        raise SystemExit(str(error)) from None
+
+
 def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
     """Run `operation` against DATABASE_URL, and return its result after the commit."""
     database_url = load_settings(DatabaseSettings).database_url
@@ -21,10 +30,8 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) 
         async with open_transaction(database_url) as session:
             return await operation(session)
 
-    try:
+    with exit_on_database_outage():
         return asyncio.run(run_operation())
-    except DatabaseUnavailableError as error:
-        raise SystemExit(str(error)) from None
 
 
 def print_table(header: Sequence[str], rows: Sequence[Sequence[object]]) -> None:

@@ -1,5 +1,6 @@
 """PostgreSQL access: one engine per process and one transaction per request or job."""
 
+import socket
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
@@ -11,6 +12,7 @@ from fastapi import Depends
 from sqlalchemy import DateTime, MetaData, Text, event
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -23,14 +25,23 @@ from starlette.requests import HTTPConnection
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 5
+# Closing a connection that timed out takes 2 s more, which is still within the app's 10 s.
+QUERY_TIMEOUT_SECONDS = 5
 POOL_SIZE = 20
 
-REFUSAL_REASONS: dict[type, str] = {
+OUTAGE_REASONS: dict[type, str] = {
+    ValueError: "the URL is malformed",
     ConnectionRefusedError: "no server is listening",
     FileNotFoundError: "no server is listening",
+    socket.gaierror: "unknown host",
+    TimeoutError: "no answer in time",
     asyncpg.InvalidPasswordError: "wrong role or password",
     asyncpg.InvalidAuthorizationSpecificationError: "the role does not exist or may not connect",
     asyncpg.InvalidCatalogNameError: "the database does not exist",
+    asyncpg.InsufficientPrivilegeError: "the role lacks a privilege",
+    asyncpg.UndefinedTableError: "a table is missing; run `duskway migrate`",
+    asyncpg.ReadOnlySQLTransactionError: "the server is read-only",
+    asyncpg.DiskFullError: "the disk is full",
 }
 
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -50,33 +61,45 @@ class Base(DeclarativeBase):
 
 
 class DatabaseUnavailableError(ConnectionError):
-    """PostgreSQL refused or dropped the connection. The operation can be retried."""
+    """PostgreSQL cannot serve the operation now, which can be retried."""
 
     def __init__(self, cause: BaseException) -> None:
         # The cause's own message is left out, because it can quote the URL's password.
-        reason = REFUSAL_REASONS.get(type(cause), type(cause).__name__)
-        super().__init__(f"Cannot reach PostgreSQL at DATABASE_URL ({reason})")
+        reason = OUTAGE_REASONS.get(type(cause), type(cause).__name__)
+        super().__init__(f"Cannot use PostgreSQL at DATABASE_URL ({reason})")
 
 
-async def connect_database(database_url: str) -> asyncpg.Connection:
+DATABASE_OUTAGE_ERRORS = (DatabaseUnavailableError, PoolTimeoutError)
+
+
+async def connect_database(
+    database_url: str, query_timeout_seconds: int | None = None
+) -> asyncpg.Connection:
+    # PostgreSQL would otherwise keep the locks of a frozen or vanished process. 0 is no limit.
+    idle_timeout = f"{2 * (query_timeout_seconds or 0)}s"
     try:
-        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+        return await asyncpg.connect(
+            database_url,
+            timeout=CONNECT_TIMEOUT_SECONDS,
+            command_timeout=query_timeout_seconds,
+            server_settings={"idle_in_transaction_session_timeout": idle_timeout},
+        )
     except (OSError, ValueError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
         raise DatabaseUnavailableError(error) from error
 
 
-def create_engine(database_url: str) -> AsyncEngine:
+def create_engine(database_url: str, query_timeout_seconds: int | None = None) -> AsyncEngine:
     # asyncpg parses the URL itself, so libpq parameters such as `sslmode` and `host` work.
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=partial(connect_database, database_url),
+        async_creator=partial(connect_database, database_url, query_timeout_seconds),
         hide_parameters=True,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
     )
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
-    event.listen(engine.sync_engine, "handle_error", _translate_disconnect)
+    event.listen(engine.sync_engine, "handle_error", _translate_outage)
     return engine
 
 
@@ -86,31 +109,35 @@ def _reject_closed_connection(_: Any, entry: ConnectionPoolEntry, __: Any) -> No
         raise DisconnectionError
 
 
-def _translate_disconnect(context: ExceptionContext) -> None:
+def _translate_outage(context: ExceptionContext) -> None:
     error = context.original_exception
     # SQLAlchemy also flags task cancellation as a disconnect; that must propagate unchanged.
     if context.is_disconnect and isinstance(error, Exception):
         raise DatabaseUnavailableError(error)
-
-
-def create_session_factory(engine: AsyncEngine) -> SessionFactory:
-    return async_sessionmaker(engine, expire_on_commit=False)
+    cause = error.__cause__
+    if isinstance(cause, asyncpg.PostgresError) and type(cause) in OUTAGE_REASONS:
+        raise DatabaseUnavailableError(cause)
 
 
 @asynccontextmanager
-async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
+async def open_session_factory(
+    database_url: str, query_timeout_seconds: int | None = QUERY_TIMEOUT_SECONDS
+) -> AsyncIterator[SessionFactory]:
     """Yield a session factory whose engine is disposed on exit."""
-    engine = create_engine(database_url)
+    engine = create_engine(database_url, query_timeout_seconds)
     try:
-        yield create_session_factory(engine)
+        yield async_sessionmaker(engine, expire_on_commit=False)
     finally:
         await engine.dispose()
 
 
 @asynccontextmanager
 async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
-    """Yield the only transaction of a command or job, and commit it on exit."""
-    async with open_session_factory(database_url) as factory, factory.begin() as session:
+    """Yield the only transaction of a command, and commit it on exit."""
+    async with (
+        open_session_factory(database_url, query_timeout_seconds=None) as session_factory,
+        session_factory.begin() as session,
+    ):
         yield session
 
 

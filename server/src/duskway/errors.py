@@ -76,8 +76,9 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(PoolTimeoutError)
     @app.exception_handler(StorageError)
     async def handle_outage(_: HTTPConnection, error: Exception) -> JSONResponse:
-        dependency = "The broker" if isinstance(error, StorageError) else "PostgreSQL"
-        logger.warning("%s is unavailable (%s)", dependency, type(error).__name__)
+        # Only the broker's message is unsafe to log: it can quote a counter's key.
+        cause = "Cannot use the broker at BROKER_URL" if isinstance(error, StorageError) else error
+        logger.warning("Answered 503: %s", cause)
         return ApiError(
             503,
             "service_unavailable",

@@ -16,7 +16,7 @@ BACKLOG = 2048
 def bind_socket(host: str, port: int) -> socket.socket:
     is_ipv6 = ":" in host
     try:
-        return socket.create_server(
+        listener = socket.create_server(
             (host, port),
             family=socket.AF_INET6 if is_ipv6 else socket.AF_INET,
             backlog=BACKLOG,
@@ -25,6 +25,9 @@ def bind_socket(host: str, port: int) -> socket.socket:
     except OSError as error:
         reason = os.strerror(error.errno) if error.errno else error
         raise SystemExit(f"Cannot listen on API_HOST {host}, API_PORT {port}: {reason}") from None
+    # Accepted sockets inherit this. Under asyncio's own loop, a response otherwise stalls 40 ms.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    return listener
 
 
 def create_server(app: ASGIApp) -> uvicorn.Server:

@@ -19,6 +19,9 @@ from duskway.subscriptions.jobs import (
 )
 from duskway.subscriptions.verifier import StoreVerifiers
 
+# A purge can delete a whole day's rows in one statement.
+JOB_QUERY_TIMEOUT_SECONDS = 600
+
 JobFunction = Callable[[SessionFactory, StoreVerifiers], Awaitable[None]]
 
 

@@ -7,7 +7,7 @@ from celery import Celery
 from celery.signals import setup_logging
 
 from duskway.database import open_session_factory
-from duskway.jobs import JOBS, Job
+from duskway.jobs import JOB_QUERY_TIMEOUT_SECONDS, JOBS, Job
 from duskway.logs import configure_logging
 from duskway.subscriptions.verifier import StoreVerifiers
 
@@ -43,7 +43,7 @@ def create_celery_app(broker_url: str) -> Celery:
 
 def register_jobs(app: Celery, database_url: str, verifiers: StoreVerifiers) -> None:
     async def run_job(job: Job) -> None:
-        async with open_session_factory(database_url) as session_factory:
+        async with open_session_factory(database_url, JOB_QUERY_TIMEOUT_SECONDS) as session_factory:
             await job.run(session_factory, verifiers)
 
     def register_job(job: Job) -> None:

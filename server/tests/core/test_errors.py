@@ -62,3 +62,7 @@ async def test_unknown_path_returns_404(client):
 
 async def test_unknown_method_returns_405(client):
     assert get_error(await client.put("/servers")) == (405, "method_not_allowed")
+
+
+async def test_trailing_slash_is_not_redirected(client):
+    assert get_error(await client.get("/servers/")) == (404, "not_found")

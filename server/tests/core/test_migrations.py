@@ -108,3 +108,14 @@ async def test_downgrade_to_base_drops_every_table(populated_database_url):
     await run_alembic(command.downgrade, populated_database_url, "base")
 
     assert await list_table_names(populated_database_url) == {"alembic_version"}
+
+
+async def test_migrate_names_a_revision_of_a_newer_release(empty_database_url):
+    await run_alembic(command.stamp, empty_database_url, "head")
+    async with open_transaction(empty_database_url) as session:
+        await session.execute(text("UPDATE alembic_version SET version_num = '9999'"))
+
+    result = await run_command("migrate", DATABASE_URL=empty_database_url)
+
+    assert result.exit_code == 1
+    assert "9999" in result.output

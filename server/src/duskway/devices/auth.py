@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from duskway.database import SessionDep
 from duskway.dependencies import SettingsDep
 from duskway.devices.models import Device
-from duskway.devices.tokens import create_token, find_signing_secret
+from duskway.devices.tokens import create_token, is_token_valid
 from duskway.errors import ApiError
 from duskway.settings import ApiSettings
 
@@ -39,10 +39,11 @@ async def authenticate_device(
     """Return the device that `token` belongs to, or raise `UnauthorizedError`."""
     try:
         parsed_id = UUID(device_id)
-        signing_secret = find_signing_secret(token, parsed_id, settings.token_secret)
     except ValueError:
         raise UnauthorizedError from None
-    device = await session.get(Device, parsed_id, with_for_update=lock) if signing_secret else None
+    if not is_token_valid(token, parsed_id, settings.token_secret):
+        raise UnauthorizedError
+    device = await session.get(Device, parsed_id, with_for_update=lock)
     if device is None:
         raise UnauthorizedError
     return device

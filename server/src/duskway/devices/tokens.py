@@ -19,8 +19,8 @@ def create_token(device_id: UUID, secrets: list[SecretStr]) -> str:
     return jwt.encode({"sub": str(device_id)}, load_key(secrets[0]), ALGORITHM)
 
 
-def find_signing_secret(token: str, device_id: UUID, secrets: list[SecretStr]) -> SecretStr | None:
-    """Return the secret that signed `token` for `device_id`, or None if the token is invalid."""
+def is_token_valid(token: str, device_id: UUID, secrets: list[SecretStr]) -> bool:
+    """Tell whether one of `secrets` signed `token` for `device_id`."""
     for secret in secrets:
         with suppress(jwt.InvalidTokenError):
             jwt.decode(
@@ -30,5 +30,5 @@ def find_signing_secret(token: str, device_id: UUID, secrets: list[SecretStr]) -
                 options={"require": ["sub"]},
                 subject=str(device_id),
             )
-            return secret
-    return None
+            return True
+    return False

@@ -6,10 +6,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from duskway.change_feed import ChangeFeedDep, Subscription
-from duskway.database import DatabaseUnavailableError, SessionFactory, SessionFactoryDep
+from duskway.change_feed import ChangeFeedDep, TopicSubscription
+from duskway.database import DATABASE_OUTAGE_ERRORS, SessionFactory, SessionFactoryDep
 from duskway.dependencies import SettingsDep
 from duskway.devices.auth import UnauthorizedError, authenticate_device
 from duskway.locations.service import SERVERS_TOPIC
@@ -44,7 +43,7 @@ async def stream_events(
         except (UnauthorizedError, ValidationError, TimeoutError):
             await websocket.close(CLOSE_UNAUTHORIZED)
             return
-        except (DatabaseUnavailableError, PoolTimeoutError):
+        except DATABASE_OUTAGE_ERRORS:
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
             return
 
@@ -75,7 +74,7 @@ async def authenticate_socket(
 
 
 async def send_events(
-    websocket: WebSocket, subscription: Subscription, event_types: dict[str, str]
+    websocket: WebSocket, subscription: TopicSubscription, event_types: dict[str, str]
 ) -> None:
     with suppress(WebSocketDisconnect):
         while True:

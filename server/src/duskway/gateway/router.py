@@ -6,10 +6,9 @@ from typing import Annotated
 from fastapi import APIRouter, FastAPI, Header, WebSocket, WebSocketDisconnect, status
 from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import ValidationError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from duskway.change_feed import ChangeFeed, ChangeFeedDep
-from duskway.database import DatabaseUnavailableError, SessionFactory, SessionFactoryDep
+from duskway.database import DATABASE_OUTAGE_ERRORS, SessionFactory, SessionFactoryDep
 from duskway.gateway.liveness import LivenessChecker, record_report
 from duskway.gateway.protocol import CURSOR_HEADER, SYNC_PATH, LoadReport, SnapshotPage
 from duskway.gateway.sync_stream import SyncStream
@@ -61,7 +60,7 @@ async def synchronize_gateway(
         pass
     except* (TokenRevokedError, ValidationError):
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
-    except* (DatabaseUnavailableError, PoolTimeoutError):
+    except* DATABASE_OUTAGE_ERRORS:
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 

@@ -8,7 +8,7 @@ from dataclasses import dataclass
 
 from pydantic import TypeAdapter
 
-from duskway.change_feed import Subscription
+from duskway.change_feed import TopicSubscription
 from duskway.database import SessionFactory
 from duskway.dependencies import IpAddress
 from duskway.locations.models import Location
@@ -42,7 +42,7 @@ def create_snapshot(locations: Sequence[Location]) -> LocationSnapshot:
 
 
 class LocationCache:
-    def __init__(self, session_factory: SessionFactory, changes: Subscription) -> None:
+    def __init__(self, session_factory: SessionFactory, changes: TopicSubscription) -> None:
         self._session_factory = session_factory
         self._changes = changes
         self._query: asyncio.Task[LocationSnapshot] | None = None
