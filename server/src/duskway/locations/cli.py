@@ -22,6 +22,15 @@ EXIT_OPTION = typer.Option("--exit-address", help="An address that websites see.
 PREMIUM_OPTION = typer.Option("--premium/--free", help="Whether it needs a subscription.")
 RANK_OPTION = typer.Option(help="Free users are offered the free location with the lowest rank.")
 
+INPUT_RULES = {
+    "id": "ID must consist of letters, digits and hyphens, such as ca-toronto",
+    "country_code": "--country must be a two-letter ISO 3166-1 code, such as CA",
+    "city": "--city must be one line of at most 60 characters",
+    "hostname": "--hostname must be a DNS name with no final dot, such as vpn.example.com",
+    "exit_addresses": "--exit-address must be one IPv4 or IPv6 address",
+    "suggested_rank": "--suggested-rank must be between 1 and 10000",
+}
+
 
 @contextmanager
 def exit_on_invalid_input() -> Iterator[None]:
@@ -31,8 +40,8 @@ def exit_on_invalid_input() -> Iterator[None]:
         raise SystemExit(str(error)) from None
     except ValidationError as error:
         problem = error.errors()[0]
-        message = f"Invalid {problem['loc'][0]} {problem['input']!r}: {problem['msg']}"
-        raise SystemExit(message) from None
+        rule = INPUT_RULES[str(problem["loc"][0])]
+        raise SystemExit(f"{rule}; got {problem['input']!r}") from None
 
 
 def print_token(token: str) -> None:
