@@ -1,3 +1,4 @@
+import httpx
 import pytest
 
 from tests.subscriptions.helpers import (
@@ -164,6 +165,15 @@ async def test_notification_without_jwt_returns_401(play_store, client, token, h
     request = play_store.build_notification(token) | {"headers": headers}
 
     assert (await client.post("/webhooks/play-store", **request)).status_code == 401
+
+
+async def test_html_in_place_of_signing_keys_returns_503(play_store, store_server, client):
+    path = httpx.URL(play_store.environment["PLAY_STORE_JWKS_URL"]).path
+    store_server.expect_oneshot_request(path).respond_with_data("<html>")
+
+    response = await notify_play_store(client, play_store, play_store.add_purchase())
+
+    assert get_error(response) == (503, "store_unavailable")
 
 
 async def test_notification_for_other_app_changes_nothing(play_store, client, device_client, token):

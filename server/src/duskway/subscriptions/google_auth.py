@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import UTC, datetime, timedelta
+from json import JSONDecodeError
 
 import httpx
 import jwt
@@ -79,7 +80,7 @@ class PushAuthenticator:
                 leeway=ALLOWED_CLOCK_SKEW,
                 options={"require": ["exp"]},
             )
-        except jwt.PyJWKClientConnectionError as error:
+        except (jwt.PyJWKClientConnectionError, JSONDecodeError) as error:
             raise StoreUnavailableError("Cannot fetch Google's signing keys.") from error
         except jwt.PyJWTError as error:
             raise InvalidNotificationError("The bearer token is not valid.") from error
