@@ -12,6 +12,7 @@ import { FakeBilling } from './fake-billing';
 import { askConfirmationInBrowser } from './preview/confirmation-dialog';
 
 const VPN_SNAPSHOT_KEY = 'dev:vpn';
+const STORE_ACCOUNT_KEY = 'dev:store-account';
 
 const IS_BROWSER = Platform.OS === 'web';
 
@@ -48,10 +49,20 @@ async function loadFakeVpn(network: FakeNetworkService): Promise<FakeVpnService>
   return vpn;
 }
 
+/** A store account outlives the app too. */
+async function loadFakeBilling(): Promise<FakeBilling> {
+  const storedAccount = await AsyncStorage.getItem(STORE_ACCOUNT_KEY);
+  const billing = new FakeBilling((account) =>
+    AsyncStorage.setItem(STORE_ACCOUNT_KEY, JSON.stringify(account)),
+  );
+  if (storedAccount) billing.account = JSON.parse(storedAccount);
+  return billing;
+}
+
 export async function createDevServices(): Promise<Services> {
   const network = new FakeNetworkService();
   const vpn = await loadFakeVpn(network);
-  const billing = new FakeBilling();
+  const billing = await loadFakeBilling();
   const devFetch = createDevFetch(vpn);
   globalThis.duskway = { vpn, network, billing };
 

@@ -20,7 +20,7 @@ export type FakeStoreAccount = {
   unfinishedIds: string[];
 };
 
-/** An app store in memory. The dev server accepts its `dev:<subscriptionId>` receipts. */
+/** A simulated app store. The dev server accepts its `dev:<subscriptionId>` receipts. */
 export class FakeBilling implements BillingService {
   account: FakeStoreAccount = { transactions: [], unfinishedIds: [] };
   purchaseOutcome: PurchaseResult['outcome'] | 'failed' = 'purchased';
@@ -29,6 +29,8 @@ export class FakeBilling implements BillingService {
   waitForStore = async (): Promise<void> => {};
   private pendingProductId: string | null = null;
   private readonly listeners = new Set<(transaction: StoreTransaction) => void>();
+
+  constructor(private readonly onAccountChange?: (account: FakeStoreAccount) => void) {}
 
   async getProducts(): Promise<Product[]> {
     await this.contactStore();
@@ -59,6 +61,7 @@ export class FakeBilling implements BillingService {
 
   async finish(transactionId: string): Promise<void> {
     this.account.unfinishedIds = this.account.unfinishedIds.filter((id) => id !== transactionId);
+    this.onAccountChange?.(this.account);
   }
 
   onTransaction(listener: (transaction: StoreTransaction) => void): () => void {
@@ -81,6 +84,7 @@ export class FakeBilling implements BillingService {
     const transaction: StoreTransaction = { id, store: 'app_store', receipt: `dev:${id}` };
     this.account.transactions.push(transaction);
     this.account.unfinishedIds.push(id);
+    this.onAccountChange?.(this.account);
     return transaction;
   }
 

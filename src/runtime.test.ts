@@ -126,14 +126,27 @@ describe('damaged storage', () => {
     expect(getLocationSelection(device.runtime).locations).toEqual([]);
   });
 
-  it('connects after the keychain became unreadable', async () => {
+  it('connects after the keychain lost its items', async () => {
     const device = await createOnboardedDevice();
-    jest.spyOn(device.secureStorage, 'getItem').mockRejectedValue(new Error('Decryption failed'));
+    device.secureStorage.items.clear();
     await device.launch();
 
     await device.connect();
 
     expect(device.connection.status).toBe('connected');
+  });
+
+  it('keeps the identity through a launch with a locked keychain', async () => {
+    const device = await createOnboardedDevice();
+    const { identity } = device.runtime.identityStore.getState();
+    const getItem = jest.spyOn(device.secureStorage, 'getItem');
+    getItem.mockRejectedValue(new Error('The keychain is locked'));
+    await expect(device.launch()).rejects.toThrow('The keychain is locked');
+    getItem.mockRestore();
+
+    await device.launch();
+
+    expect(device.runtime.identityStore.getState().identity).toEqual(identity);
   });
 });
 

@@ -63,8 +63,9 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const connection = await startConnectionController(stores, renewCredential);
   const aliases = await startAliasService(stores);
   const analytics = await startAnalytics(stores, connection, aliases);
+  // `inactive` is an iOS system dialog or panel over the app, which keeps running.
   const appStateSubscription = AppState.addEventListener('change', (appState) =>
-    focusManager.setFocused(appState === 'active'),
+    focusManager.setFocused(appState !== 'background'),
   );
 
   const cleanups = [

@@ -33,7 +33,7 @@ export type LocalNotification = {
 export interface NotificationService {
   /** Resolves to whether notifications may be shown. */
   requestPermission(): Promise<boolean>;
-  /** Replaces a scheduled notification with the same id. Never asks for permission. */
+  /** Replaces a scheduled notification with the same id. Never shows a dialog. */
   schedule(notification: LocalNotification): Promise<void>;
   cancel(id: string): Promise<void>;
 }

@@ -31,6 +31,8 @@ export function getExitAddress(location: ServerLocation): string {
 export class FakeApi {
   locations = LOCATIONS;
   isSubscribed = false;
+  /** The clock that dates credentials, relative to the device's. */
+  clockOffsetMs = 0;
   readonly tokensByDeviceId = new Map<string, string>();
   /** Epoch milliseconds. */
   readonly expiryByUsername = new Map<string, number>();
@@ -115,12 +117,13 @@ export class FakeApi {
 
   private issueCredential() {
     const username = `user${++this.credentialCount}`;
-    const expiresAt = addDays(Date.now(), 180);
+    const issuedAt = new Date(Date.now() + this.clockOffsetMs);
+    const expiresAt = addDays(issuedAt, 180);
     this.expiryByUsername.set(username, expiresAt.getTime());
     return {
       username,
       password: `password-of-${username}`,
-      issuedAt: new Date().toISOString(),
+      issuedAt: issuedAt.toISOString(),
       expiresAt: expiresAt.toISOString(),
     };
   }

@@ -117,6 +117,13 @@ export class TestDevice {
     await advanceTime();
   }
 
+  /** Lets the cached responses go stale, then waits for their refresh and any handshake. */
+  async refreshServerData(): Promise<void> {
+    await advanceTime(61_000);
+    await this.returnToForeground();
+    await advanceTime(HANDSHAKE_MS);
+  }
+
   async setNetwork(network: NetworkState): Promise<void> {
     this.network.setState(network);
     await advanceTime();

@@ -1,6 +1,6 @@
 import { QueryObserver, queryOptions } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { array } from 'decoders';
+import { randomUUID } from 'expo-crypto';
 
 import { ApiError, hasStatus } from '../api/api-error';
 import { getData } from '../api/send-request';

@@ -1,3 +1,4 @@
+import { nonEmptyString, object } from 'decoders';
 import createClient, { type Client } from 'openapi-fetch';
 
 import type { Services } from '../services';
@@ -27,6 +28,8 @@ type ApiOptions = {
   hasConsent: () => boolean;
 };
 
+const registrationDecoder = object({ token: nonEmptyString });
+
 export function createApi({ services, identityStore, hasConsent }: ApiOptions): Api {
   const createApiClient = (fetch: (request: Request) => Promise<Response>) =>
     createClient<paths>({
@@ -53,7 +56,8 @@ export function createApi({ services, identityStore, hasConsent }: ApiOptions): 
 
   const getIdentity = createIdentityProvider(identityStore, async (deviceId) => {
     const header = { 'X-Device-Id': deviceId };
-    return (await getData(anonymous.POST('/devices', { params: { header } }))).token;
+    const call = anonymous.POST('/devices', { params: { header } });
+    return (await getData(call, registrationDecoder)).token;
   });
 
   async function withIdentity<Result>(call: (identity: DeviceIdentity) => Promise<Result>) {

@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import { nonEmptyString, nullable, object, uuid, type DecoderType } from 'decoders';
+import { randomUUID } from 'expo-crypto';
 import type { StoreApi } from 'zustand';
 
 import type { SecureStorage } from '../services';

@@ -38,13 +38,12 @@ export async function sendRequest(send: Send): Promise<Response> {
   throw new ApiError('refused', { status, code: errorBody.code });
 }
 
-/** Returns the body of a client call. With `decoder`, a body of another shape is an ApiError. */
+/** Returns the decoded body of a client call. A body of another shape is an ApiError. */
 export async function getData<Data>(
   call: Promise<{ data?: Data }>,
-  decoder?: Decoder<Data>,
+  decoder: Decoder<Data>,
 ): Promise<Data> {
-  const { data } = await call;
-  if (data === undefined || (decoder && !decoder.decode(data).ok))
-    throw new ApiError('invalidResponse');
-  return data;
+  const result = decoder.decode((await call).data);
+  if (!result.ok) throw new ApiError('invalidResponse');
+  return result.value;
 }

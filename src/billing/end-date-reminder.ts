@@ -2,7 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import { i18n } from '../i18n/i18n';
 import type { AppStores } from '../stores';
-import { getEntitlementQuery } from './entitlement';
+import { getEndDate, getEntitlementQuery } from './entitlement';
 
 const NOTIFICATION_ID = 'subscriptionEnded';
 
@@ -15,7 +15,7 @@ export function watchEndDate({ api, queryClient, services }: AppStores): (() => 
 
   async function updateReminder(): Promise<void> {
     const { data } = observer.getCurrentResult();
-    const endsAt = data?.active && !data.willRenew && data.expiresAt && Date.parse(data.expiresAt);
+    const endsAt = data && getEndDate(data);
     if (!endsAt || endsAt <= Date.now()) return services.notifications.cancel(NOTIFICATION_ID);
     return services.notifications.schedule({
       id: NOTIFICATION_ID,

@@ -26,19 +26,27 @@ export function getEntitlementQuery(api: Api) {
   });
 }
 
-/** `expiresAt` is ignored: a subscription renews at that time, and the server decides on grace. */
-export function hasActiveEntitlement(entitlement: Entitlement | undefined, now: number): boolean {
-  if (!entitlement?.active) return false;
-  return now - Date.parse(entitlement.checkedAt) <= CACHE_LIFETIME_MS;
+/** Epoch milliseconds. Null unless the subscription is active and does not renew. */
+export function getEndDate({ active, willRenew, expiresAt }: Entitlement): number | null {
+  return active && !willRenew && expiresAt ? Date.parse(expiresAt) : null;
 }
 
-type EntitlementQueryState = Pick<
-  QueryState<Entitlement>,
-  'data' | 'dataUpdatedAt' | 'errorUpdatedAt'
->;
+type EntitlementQueryState = Pick<QueryState<Entitlement>, 'data' | 'status' | 'errorUpdatedAt'>;
 
-/** Judges the cache's age as of the last refresh, so it expires only when a refresh has failed. */
+/**
+ * Whether the subscription is known to be over: the server says so, or cannot be reached after the
+ * end date of a subscription that does not renew.
+ */
+export function hasLapsed({ data, status, errorUpdatedAt }: EntitlementQueryState): boolean {
+  if (!data) return false;
+  if (!data.active) return true;
+  const endsAt = getEndDate(data);
+  return status === 'error' && endsAt !== null && endsAt <= errorUpdatedAt;
+}
+
+/** The cache expires only when a refresh has failed, so a wrong clock cannot overrule the server. */
 export function isQueryEntitled(query: EntitlementQueryState | undefined): boolean {
-  if (!query) return false;
-  return hasActiveEntitlement(query.data, Math.max(query.dataUpdatedAt, query.errorUpdatedAt));
+  if (!query?.data || hasLapsed(query)) return false;
+  const cacheAgeMs = query.errorUpdatedAt - Date.parse(query.data.checkedAt);
+  return query.status !== 'error' || cacheAgeMs <= CACHE_LIFETIME_MS;
 }

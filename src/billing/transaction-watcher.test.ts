@@ -45,6 +45,16 @@ it.each([
   expectActivation();
 });
 
+it('submits an unfinished transaction when onboarding ends', async () => {
+  await device.setPreferences({ onboardingDone: false });
+  billing.addTransaction(PRODUCT_IDS.yearly);
+  await startWatching();
+
+  await device.setPreferences({ onboardingDone: true });
+
+  expectActivation();
+});
+
 it('submits a purchase that completes later', async () => {
   await startWatching();
   billing.purchaseOutcome = 'pending';

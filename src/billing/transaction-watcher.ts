@@ -23,6 +23,9 @@ export function watchTransactions(runtime: Runtime): (() => void)[] {
     focusManager.subscribe((isFocused) => {
       if (isFocused) retryUnfinished();
     }),
+    runtime.preferences.subscribe(({ onboardingDone }, previous) => {
+      if (onboardingDone && !previous.onboardingDone) retryUnfinished();
+    }),
     runtime.network.subscribe((state, previous) => {
       if (isOnline(state) && hasNetworkChanged(state, previous)) retryUnfinished();
     }),

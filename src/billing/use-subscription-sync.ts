@@ -5,7 +5,7 @@ import { useRuntime } from '../runtime-context';
 import { watchEndDate } from './end-date-reminder';
 import { watchTransactions } from './transaction-watcher';
 
-/** Keeps the store, the server and the cached entitlement in agreement. Mount it after onboarding. */
+/** Keeps the store, the server and the cached entitlement in agreement. */
 export function useSubscriptionSync(): void {
   const runtime = useRuntime();
 

@@ -137,3 +137,11 @@ it.each([
   expect(sockets).toHaveLength(2);
   expect(countOpenSockets()).toBe(1);
 });
+
+it('has no socket without consent, although an identity is stored', async () => {
+  expect(countOpenSockets()).toBe(1);
+
+  await device.setPreferences({ onboardingDone: false });
+
+  expect(countOpenSockets()).toBe(0);
+});

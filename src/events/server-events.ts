@@ -25,13 +25,15 @@ function handleEvent({ api, queryClient }: Runtime, type: ServerEventType): void
 }
 
 /** What an open socket depends on, or null while none should be open. */
-function getSocketInputs({ identityStore, connection, network }: Runtime) {
+function getSocketInputs({ identityStore, connection, network, preferences }: Runtime) {
   const { identity } = identityStore.getState();
   const { profile, connectedAt } = connection.store.getState().system;
+  // The iOS keychain outlives a reinstall, so an identity does not imply consent.
+  const hasConsent = preferences.getState().onboardingDone;
   // Deleting the user's data removes the profile first. A refetch that raced the deletion would
   // register a new device.
   const isAllowed =
-    focusManager.isFocused() && isOnline(network.getState()) && profile !== 'missing';
+    hasConsent && focusManager.isFocused() && isOnline(network.getState()) && profile !== 'missing';
   return identity && isAllowed ? { identity, connectedAt, ...network.getState() } : null;
 }
 
@@ -59,6 +61,7 @@ export function watchServerEvents(runtime: Runtime): (() => void)[] {
   return [
     focusManager.subscribe(updateSocket),
     runtime.identityStore.subscribe(updateSocket),
+    runtime.preferences.subscribe(updateSocket),
     runtime.network.subscribe(updateSocket),
     runtime.connection.store.subscribe(updateSocket),
     () => closeSocket?.(),

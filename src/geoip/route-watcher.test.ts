@@ -47,6 +47,15 @@ it('sends every lookup over a new connection', async () => {
   expect(lookups.map(({ isOnNewConnection }) => isOnNewConnection)).toEqual([true, true]);
 });
 
+it('keeps no result from JSON of another shape', async () => {
+  const device = await createConnectedDevice();
+  device.api.interceptor = () => respondWithJson({ loginRequired: true });
+
+  await advanceTime(3_000);
+
+  expect(getResult(device)).toBeUndefined();
+});
+
 describe('protection', () => {
   const getLabel = (device) => getProtection(device.connection, getResult(device));
 

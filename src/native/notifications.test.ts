@@ -5,6 +5,7 @@ import { notifications } from './notifications';
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },
   scheduleNotificationAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
 }));
 
 const NOW = Date.UTC(2030, 0, 1);
@@ -26,4 +27,10 @@ it('moves a past date into the future, which iOS requires', async () => {
 
   const { trigger } = Notifications.scheduleNotificationAsync.mock.lastCall[0];
   expect(trigger.date).toBeGreaterThan(NOW + 1_000);
+});
+
+it('obtains provisional permission on iOS, which shows no dialog', async () => {
+  await notifications.schedule({ ...REMINDER, at: NOW + 60_000 });
+
+  expect(Notifications.requestPermissionsAsync.mock.lastCall[0].ios.allowProvisional).toBe(true);
 });

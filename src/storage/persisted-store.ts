@@ -15,22 +15,28 @@ type PersistedStoreOptions<State> = {
   decoder: Decoder<State>;
 };
 
-/** Loads a store that saves each change. Unreadable data yields the decoder's fallbacks. */
+/**
+ * Loads a store that saves each change. Missing or corrupt data yields the decoder's fallbacks.
+ * Rejects when `storage` cannot be read, as when the keychain is locked.
+ */
 export async function loadPersistedStore<State>({
   storage,
   key,
   decoder,
 }: PersistedStoreOptions<State>): Promise<StoreApi<State>> {
-  const store = createStore<State>()(
+  // Read here because `persist` ignores a failed read, and would then overwrite intact data.
+  const storedText = await storage.getItem(key);
+  return createStore<State>()(
     persist(() => decoder.verify({}), {
       name: key,
-      storage: createJSONStorage(() => storage),
+      storage: createJSONStorage(() => ({
+        getItem: () => storedText,
+        setItem: (name, text) => storage.setItem(name, text),
+        removeItem: (name) => storage.removeItem(name),
+      })),
       version: STORAGE_VERSION,
       migrate: (storedState) => decoder.verify(storedState),
       merge: (storedState) => decoder.verify(storedState ?? {}),
-      skipHydration: true,
     }),
   );
-  await store.persist.rehydrate();
-  return store;
 }

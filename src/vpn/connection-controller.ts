@@ -95,6 +95,8 @@ export async function startConnectionController(
         return clearTimer();
       case 'renewCredential':
         return void runRenewal();
+      case 'refreshEntitlement':
+        return refreshEntitlement();
       default:
         return driver.run(effect.type);
     }
@@ -115,11 +117,15 @@ export async function startConnectionController(
     timer = ownTimer;
   }
 
+  function refreshEntitlement(): void {
+    void queryClient.prefetchQuery({ ...getEntitlementQuery(api), staleTime: 0 });
+  }
+
   async function runRenewal(): Promise<void> {
     // A lift of the kill switch must be in force before the request.
     await driver.synchronize();
     // A premium gateway also refuses a valid credential whose subscription has lapsed.
-    void queryClient.prefetchQuery({ ...getEntitlementQuery(api), staleTime: 0 });
+    refreshEntitlement();
     try {
       await renewCredential();
       await new Promise((resolve) => setTimeout(resolve, CREDENTIAL_PROPAGATION_MS));

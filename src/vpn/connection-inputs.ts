@@ -1,8 +1,8 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 
-import { getEntitlementQuery } from '../billing/entitlement';
-import { isLocationLocked, type LocationSelection } from '../locations/location-selection';
+import { getEntitlementQuery, hasLapsed } from '../billing/entitlement';
+import type { LocationSelection } from '../locations/location-selection';
 import { getLocationsQuery, type ServerLocation } from '../locations/locations-query';
 import { hasNetworkChanged } from '../network/network-state';
 import { getLocationSelection, type AppStores } from '../stores';
@@ -44,10 +44,9 @@ export function watchConnectionInputs(
 
   function handleServerData(): void {
     updateLocation();
-    const { location } = store.getState();
-    // An unknown entitlement must not end a session.
-    if (!location || !entitlement.getCurrentResult().data) return;
-    const isLocked = isLocationLocked(location, getLocationSelection(stores).isEntitled);
+    // An entitlement that is unknown or merely unconfirmed must not end a session.
+    const isPremium = store.getState().location?.premium ?? false;
+    const isLocked = isPremium && hasLapsed(entitlement.getCurrentResult());
     dispatch({ type: 'accessChecked', isLocked });
   }
 

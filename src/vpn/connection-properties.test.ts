@@ -141,10 +141,12 @@ it('settles on a status that agrees with the system after any sequence', () =>
 
         await advanceTime(600_000);
 
-        const { status, location } = device.connection;
+        const { status, location, isLocationLocked } = device.connection;
         const route = device.vpn.getRoute();
         const isOffline = device.network.state === OFFLINE;
-        if (route.via === 'tunnel') {
+        if (isLocationLocked) {
+          expect(status).toBe('error');
+        } else if (route.via === 'tunnel') {
           expect([status, location.hostname]).toEqual(['connected', route.hostname]);
         } else {
           expect(['disconnected', 'error', isOffline && 'reconnecting']).toContain(status);

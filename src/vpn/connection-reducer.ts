@@ -21,6 +21,9 @@ import {
   withEffects,
 } from './connection-transitions';
 import { reduceStatusReport } from './status-reducer';
+import type { VpnStatus } from './vpn-service';
+
+const ENTITLEMENT_CHECK_TIMEOUT_MS = 5_000;
 
 /** Every transition of the connection. Pure: the controller runs the returned effects. */
 export function reduceConnection(
@@ -42,7 +45,7 @@ export function reduceConnection(
         beginRenewal({ ...state, isKillSwitchLifted: true }),
       );
     case 'statusReported':
-      return reduceStatusReport({ ...state, system: event.system }, context);
+      return handleStatusReport(state, event.system, context);
     case 'networkChanged':
       return handleNetworkChange(state, context);
     case 'settingsChanged':
@@ -61,6 +64,25 @@ export function reduceConnection(
       return hasStartFailed ? enterError(next, 'system', context) : withEffects(next);
     }
   }
+}
+
+function handleStatusReport(
+  state: ConnectionState,
+  system: VpnStatus,
+  context: ConnectionContext,
+): Transition {
+  const transition = reduceStatusReport({ ...state, system }, context);
+  const isNewTunnel =
+    system.connectedAt !== null && system.connectedAt !== state.system.connectedAt;
+  if (!isNewTunnel || !transition.state.isLocationLocked) return transition;
+  // The rules keep dialling a locked location. Its gateway accepted, so the subscription may have
+  // been renewed: the tunnel stays up just long enough to ask the API.
+  return withEffects(
+    transition.state,
+    ...transition.effects,
+    { type: 'refreshEntitlement' },
+    { type: 'setTimer', delayMs: ENTITLEMENT_CHECK_TIMEOUT_MS },
+  );
 }
 
 function handleNetworkChange(state: ConnectionState, context: ConnectionContext): Transition {
@@ -119,10 +141,10 @@ function handleAccessCheck(
 
 function handleTimer(state: ConnectionState, context: ConnectionContext): Transition {
   if (state.intent === 'pause') return startSession(state, context);
+  if (state.isLocationLocked) return enterError(state, 'subscriptionLapsed', context);
   if (state.status === 'connecting') return enterError(state, 'unreachable', context);
   if (state.status !== 'reconnecting') return withEffects(state);
 
-  if (state.isLocationLocked) return enterError(state, 'subscriptionLapsed', context);
   if (!context.hasValidCredential) return handleRefusedCredential(state, context);
   if (state.attemptCount === RETRY_DELAYS_MS.length) {
     return enterError(state, 'unreachable', context);

@@ -83,6 +83,7 @@ export type TunnelOperation =
 export type ConnectionEffect =
   | { type: TunnelOperation }
   | { type: 'renewCredential' }
+  | { type: 'refreshEntitlement' }
   /** There is one timer; setting it replaces the previous one. */
   | { type: 'setTimer'; delayMs: number }
   | { type: 'clearTimer' };

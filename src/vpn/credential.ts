@@ -45,6 +45,16 @@ export function isRenewalDue(
   return facts.now - issuedAt >= RENEWAL_AGE_MS;
 }
 
+/** The dates are compared with the device's clock, which may be weeks off the server's. */
+function convertToDeviceClock(credential: VpnCredential, now: number): VpnCredential {
+  const lifetimeMs = Date.parse(credential.expiresAt) - Date.parse(credential.issuedAt);
+  return {
+    ...credential,
+    issuedAt: new Date(now).toISOString(),
+    expiresAt: new Date(now + lifetimeMs).toISOString(),
+  };
+}
+
 /** Returns a function that stores a new credential. Concurrent calls share one request. */
 export function createCredentialRenewer({ api, credentialStore }: AppStores): () => Promise<void> {
   let renewal: Promise<void> | null = null;
@@ -57,7 +67,7 @@ export function createCredentialRenewer({ api, credentialStore }: AppStores): ()
         credentialDecoder,
       ),
     );
-    credentialStore.setState({ credential });
+    credentialStore.setState({ credential: convertToDeviceClock(credential, Date.now()) });
   }
 
   return () => (renewal ??= requestCredential().finally(() => (renewal = null)));

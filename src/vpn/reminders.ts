@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { millisecondsInWeek } from 'date-fns/constants';
 
 import { i18n } from '../i18n/i18n';
@@ -9,6 +10,7 @@ type ReminderId = 'pauseEnded' | 'credentialExpiring';
 /** Keeps the connection's local notifications scheduled. Returns the functions that unsubscribe. */
 export function watchReminders(stores: AppStores, { store }: ConnectionController): (() => void)[] {
   const { notifications, vpn } = stores.services;
+  let hasRequestedPermission = false;
 
   async function setReminder(id: ReminderId, at: number | null): Promise<void> {
     if (at === null || at <= Date.now()) return notifications.cancel(id);
@@ -27,23 +29,32 @@ export function watchReminders(stores: AppStores, { store }: ConnectionControlle
     ]);
   }
 
-  /** The system stops showing its dialog once the user has decided. */
-  async function requestPermissionAndUpdate(): Promise<void> {
-    await updateReminders();
+  /** Once per launch: Android reports the end of the request as a return to the foreground. */
+  async function requestPermissionOnce(): Promise<void> {
+    if (hasRequestedPermission) return;
+    hasRequestedPermission = true;
     if (await notifications.requestPermission()) await updateReminders();
   }
 
+  /** Asks when the user comes back to a running tunnel, so that no dialog covers a connect. */
+  function handleAppOpened(): void {
+    if (store.getState().status === 'connected') void requestPermissionOnce();
+  }
+
   void updateReminders();
+  handleAppOpened();
   i18n.on('languageChanged', updateReminders);
 
   return [
     () => i18n.off('languageChanged', updateReminders),
     stores.credentialStore.subscribe(updateReminders),
-    store.subscribe(({ status, pausedUntil }, previous) => {
-      // From the first connection on, an expired credential can block the user's traffic.
-      const hasConnected = status === 'connected' && previous.status === 'connecting';
-      if (hasConnected || (pausedUntil && !previous.pausedUntil)) void requestPermissionAndUpdate();
-      else if (pausedUntil !== previous.pausedUntil) void updateReminders();
+    focusManager.subscribe((isFocused) => {
+      if (isFocused) handleAppOpened();
+    }),
+    store.subscribe(({ pausedUntil }, previous) => {
+      if (pausedUntil === previous.pausedUntil) return;
+      void updateReminders();
+      if (pausedUntil !== null) void requestPermissionOnce();
     }),
   ];
 }

@@ -44,6 +44,8 @@ export function reduceStatusReport(state: ConnectionState, context: ConnectionCo
 
 function followSession(state: ConnectionState, context: ConnectionContext): Transition {
   const { system, status } = state;
+  // Whatever its gateway does, a locked location never counts as connected.
+  if (state.isLocationLocked) return withEffects(state);
   if (system.tunnel === 'connected' && context.isOnline) return enterConnected(state);
   // The system's retries must not restart the timer or hide the cause.
   if (status === 'error') return withEffects(state);

@@ -55,6 +55,15 @@ test('check 12: Restore', async ({ subscriberPage, installApp }) => {
   await expect(getButton(page, /^Plus plan/)).toBeVisible();
 });
 
+test('the dev store account survives a reload', async ({ subscriberPage: page }) => {
+  const storeAccount = await getStoreAccount(page);
+
+  await page.reload();
+
+  await expect(getButton(page, /^Plus plan/)).toBeVisible();
+  expect((await getStoreAccount(page)).transactions).toEqual(storeAccount.transactions);
+});
+
 test('a refund reaches the open app and ends its premium connection', async ({
   onboardedPage: page,
   api,
