@@ -99,6 +99,14 @@ def test_write_is_not_blocked_by_an_open_read(replica, replica_path):
     assert read_expiries(replica_path).keys() == {"bob"}
 
 
+def test_group_may_write_only_the_wal_index(replica, replica_path):
+    paths = replica_path.parent.iterdir()
+
+    writable_names = [path.name for path in paths if path.stat().st_mode & stat.S_IWGRP]
+
+    assert writable_names == ["replica.db-shm"]
+
+
 def test_replica_files_are_not_world_readable(replica, replica_path):
     store_snapshot(replica, "alice")
 

@@ -31,6 +31,8 @@ def open_replica(path: Path) -> Iterator[sqlite3.Connection]:
     path.touch(mode=0o640)
     with closing(sqlite3.connect(path, timeout=BUSY_TIMEOUT_SECONDS)) as writer:
         writer.executescript(SCHEMA)
+        # A reader that cannot write the WAL index fails if its query starts during a commit.
+        Path(f"{path}-shm").chmod(0o660)
         # The last connection to close deletes the -wal and -shm files unless it is read-only.
         # FreeRADIUS cannot recreate them, and must keep working while the agent is stopped.
         with open_replica_read_only(path) as reader, closing(writer):
