@@ -94,7 +94,7 @@ export function createSharedConfig(root: string): ExpoConfig {
       },
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       // Android 13 is the first version that reports the state and errors of an IKEv2 profile.
       ['expo-build-properties', { android: { minSdkVersion: 33 } }],
       ['expo-localization', { supportsRTL: true, supportedLocales: LANGUAGES }],

@@ -1,4 +1,3 @@
-import * as flags from 'country-flag-icons/string/1x1';
 import Globe from 'lucide-react-native/icons/globe';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -6,7 +5,8 @@ import { SvgXml } from 'react-native-svg';
 import { Icon } from './icon';
 import { colors, iconSizes, radius } from './theme';
 
-const SVG_BY_COUNTRY_CODE: Record<string, unknown> = flags;
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- `import` adds 265 modules.
+const SVG_BY_COUNTRY_CODE: Record<string, string> = require('country-flag-icons/string/1x1');
 
 type Props = { countryCode: string; size?: 'md' | 'lg' | 'xl' };
 
@@ -15,7 +15,7 @@ export function Flag({ countryCode, size = 'lg' }: Props) {
   const diameter = iconSizes[size];
   return (
     <View aria-hidden style={[styles.circle, { width: diameter, height: diameter }]}>
-      {typeof svg === 'string' ? (
+      {svg ? (
         <SvgXml xml={svg} width={diameter} height={diameter} />
       ) : (
         <Icon glyph={Globe} tone="muted" />
