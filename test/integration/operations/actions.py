@@ -1,5 +1,6 @@
 """What the app does against the API host, and what the tests observe of it."""
 
+import json
 from uuid import uuid4
 
 from operations.api_host import ApiHost
@@ -29,6 +30,10 @@ def create_alias(api: ApiHost, device: Device) -> str:
 def list_destinations(api: ApiHost, device: Device) -> list[str]:
     response = api.request("GET", "/aliases", headers=device.headers).raise_for_status()
     return [alias["destination"] for alias in response.json()]
+
+
+def enqueue_job(api: ApiHost, name: str, *arguments: str) -> None:
+    api.run("celery", "--broker=redis://127.0.0.1", "call", name, f"--args={json.dumps(arguments)}")
 
 
 def wait_for_notice(api: ApiHost, destination: str) -> None:

@@ -19,6 +19,9 @@ from tests.support.play_store_mock import PlayStoreMock
 
 API_HOSTNAME = "api.example.com"
 MANUAL = (REPOSITORY_ROOT / "docs/operations.md").read_text()
+SETTINGS_PATHS = ("/etc/duskway/api.env", "/etc/duskway/secrets.env")
+# Empty mounts that hide the real machine's cluster and logs. They are not under `host.directory`.
+TMPFS_DIRECTORIES = ("/etc/postgresql", "/var/lib/postgresql", "/var/log")
 
 
 def read_code_block(heading: str) -> str:
@@ -69,12 +72,17 @@ class ApiHost:
         )
         self._replace_install_section(network.authority)
 
-    def set_up(self) -> None:
+    @property
+    def environment(self) -> dict[str, str]:
+        texts = [self.host.get_path(path).read_text() for path in SETTINGS_PATHS]
+        return parse_assignments("".join(texts).splitlines())
+
+    def configure(self) -> None:
+        """Follow the set-up in the manual, up to its section "Start"."""
         self._run_script(read_code_block("Configure the host"))
         self._run_script(read_code_block("Create the database and the secrets"))
         self._run_script(read_code_block("Add the store credentials"))
         self._write_settings()
-        self.follow_section("Start")
 
     def close(self) -> None:
         self._store_server.stop()
@@ -127,10 +135,10 @@ class ApiHost:
 
     def _replace_install_section(self, authority: CertificateAuthority) -> None:
         """Produce what apt-get, certbot and `duskway geoip update` would."""
-        # Hides the real machine's cluster and logs.
-        for path in ("/etc/postgresql", "/var/lib/postgresql", "/var/log"):
+        for path in TMPFS_DIRECTORIES:
             self.host.run("mount", "-t", "tmpfs", "-o", "mode=755", "tmpfs", path)
         self.host.run("mkdir", "/var/log/nginx")
+        self.host.run("install", "-d", "-oredis", "/var/lib/redis")
         self.host.run("install", "-d", "-opostgres", "/run/postgresql")
         self.host.run("pg_createcluster", "--port=5432", POSTGRES_VERSION, "main")
         lineage = authority.write_lineage(API_HOSTNAME, self.host.directory)

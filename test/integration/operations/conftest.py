@@ -16,7 +16,8 @@ def network():
 @pytest.fixture(scope="package")
 def api(network):
     with closing(ApiHost(network)) as api:
-        api.set_up()
+        api.configure()
+        api.follow_section("Start")
         yield api
 
 

@@ -1,4 +1,4 @@
-"""Static checks of the units and the proxy configuration under deploy/."""
+"""Checks of the units and the service configuration under deploy/."""
 
 import sys
 
@@ -52,3 +52,10 @@ def test_unit_restarts_after_a_crash(path):
 
 def test_proxy_configuration_has_no_warning(api):
     assert api.host.run("nginx", "-t", "-q").stderr == ""
+
+
+def test_redis_keeps_no_command_history(api):
+    # A script that runs far longer than the default slow log threshold of 10 ms.
+    api.run("redis-cli", "EVAL", "for i = 1, 3e7 do end", "0", "argument")
+
+    assert api.run("redis-cli", "SLOWLOG", "LEN").strip() == "0"

@@ -2,12 +2,14 @@
 
 from datetime import UTC, datetime, timedelta
 
-from operations.actions import create_alias, is_entitled, purchase_subscription, wait_for_notice
+from operations.actions import (
+    create_alias,
+    enqueue_job,
+    is_entitled,
+    purchase_subscription,
+    wait_for_notice,
+)
 from testbed.waiting import wait_until
-
-
-def enqueue_job(api, name):
-    api.run("celery", "--broker", "redis://127.0.0.1", "call", name)
 
 
 def test_scheduled_job_sends_the_alias_notice(api, subscriber):
