@@ -95,8 +95,15 @@
     hour. The Geo IP check uses a database on our own server.
   </p>
   <p>
-    Mail to an alias waits on our mail server only until it is delivered, for five days at most.
-    Software checks and readdresses it on the way.
+    To carry your traffic, a VPN server holds your VPN username and the addresses you are talking to
+    in its memory. It forgets those addresses within minutes, or about two hours if a connection is
+    cut off. It also remembers recently looked-up names for a while, without who asked. None of this
+    is written down.
+  </p>
+  <p>
+    Mail to an alias waits on our mail server only until it is delivered. We give up on a delivery
+    after five days. Software checks and readdresses it on the way, and counts each alias’s mail per
+    hour, in memory only, to limit abuse.
   </p>
 
   <h2>What could be linked</h2>
@@ -110,8 +117,8 @@
   <p>
     <strong>What we store</strong> in Settings shows what we hold for your device.
     <strong>Delete my data</strong> removes the device ID and its VPN logins at once, and your aliases
-    unless you choose to keep them. Older copies remain in our backups until those are replaced. Deleting
-    your data doesn’t cancel a subscription; only your store can do that.
+    unless you choose to keep them. Older copies remain in our database’s files and our backups until
+    those are overwritten. Deleting your data doesn’t cancel a subscription; only your store can do that.
   </p>
   <p>Your settings, favourites, trusted networks and session timer stay on your phone.</p>
 {% endblock %}
