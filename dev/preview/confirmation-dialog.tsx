@@ -1,4 +1,4 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import type { Confirmation } from '../../src/services';
@@ -24,7 +24,7 @@ export function ConfirmationDialog() {
   if (!request) return null;
   return (
     <Modal transparent aria-label={request.title} onRequestClose={() => request.resolve(false)}>
-      <View style={styles.overlay}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.overlay}>
         <View style={styles.dialog}>
           <Text variant="heading">{request.title}</Text>
           <Text tone="secondary">{request.message}</Text>
@@ -37,18 +37,18 @@ export function ConfirmationDialog() {
             />
           </View>
         </View>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
   overlay: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
-    backgroundColor: colors.scrim,
+    padding: spacing.lg,
   },
   dialog: {
     width: '100%',

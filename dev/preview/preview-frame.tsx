@@ -2,10 +2,13 @@ import './preview.css';
 
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { getDirection } from '../../src/i18n/languages';
 import { ConfirmationDialog } from './confirmation-dialog';
+import { installFontScaleControl } from './font-scale';
+
+if (Platform.OS === 'web') installFontScaleControl();
 
 /** Supplies, in a browser, the layout direction and the alerts that a phone's system supplies. */
 export function PreviewFrame({ children }: { children: ReactNode }) {

@@ -10,6 +10,11 @@ input {
   font-family: -apple-system, Inter, Roboto, 'Noto Sans', system-ui, sans-serif !important;
 }
 
+/* Yoga lets text shrink below the width of its longest word. */
+[dir='auto'] {
+  min-width: 0;
+}
+
 input {
   outline: none;
 }

@@ -7,7 +7,7 @@ import { useIsCompactHeight } from '../ui/layout';
 import { applyOpacity, colors, durationsMs } from '../ui/theme';
 
 const SCRIM_COLORS = [
-  applyOpacity(colors.background, 'glow'),
+  applyOpacity(colors.background, 'outline'),
   applyOpacity(colors.background, 'none'),
   applyOpacity(colors.background, 'none'),
   applyOpacity(colors.background, 'veil'),
@@ -17,7 +17,7 @@ const SCRIM_COLORS = [
 export function Backdrop({ source }: { source: number }) {
   const isMotionReduced = useReducedMotion();
   // The share of the overflow that is cut from the sky; a short phone needs the skyline higher.
-  const skyCrop = useIsCompactHeight() ? '55%' : '20%';
+  const skyCrop = useIsCompactHeight() ? '45%' : '20%';
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Image
@@ -29,7 +29,7 @@ export function Backdrop({ source }: { source: number }) {
       />
       <LinearGradient
         colors={SCRIM_COLORS}
-        locations={[0, 0.16, 0.5, 0.9]}
+        locations={[0, 0.24, 0.55, 0.92]}
         style={StyleSheet.absoluteFill}
       />
     </View>

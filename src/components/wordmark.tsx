@@ -10,7 +10,6 @@ export function Wordmark() {
       aria-label="Duskway"
       variant="wordmark"
       align="center"
-      allowFontScaling={false}
       style={styles.wordmark}
     >
       DUSKWAY

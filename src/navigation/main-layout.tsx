@@ -9,6 +9,9 @@ const SHEET_OPTIONS = {
   sheetGrabberVisible: true,
 } as const;
 
+/** An iOS form sheet would stretch the Paywall's scroll view under its footer. */
+const PAYWALL_OPTIONS = { ...SHEET_OPTIONS, presentation: 'modal' } as const;
+
 /** Every screen after onboarding. */
 export function MainLayout() {
   useScreenViewCounts();
@@ -17,7 +20,7 @@ export function MainLayout() {
       <Stack.Screen name="index" />
       <Stack.Screen name="locations" options={SHEET_OPTIONS} />
       <Stack.Screen name="new-alias" options={SHEET_OPTIONS} />
-      <Stack.Screen name="paywall" options={SHEET_OPTIONS} />
+      <Stack.Screen name="paywall" options={PAYWALL_OPTIONS} />
     </Stack>
   );
 }

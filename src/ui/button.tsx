@@ -50,6 +50,7 @@ type TextButtonProps = {
   onPress: () => void;
   tone?: Tone;
   variant?: 'label' | 'caption';
+  align?: 'start' | 'center';
   role?: 'button' | 'link';
   disabled?: boolean;
 };
@@ -58,11 +59,12 @@ export function TextButton({
   label,
   tone = 'accent',
   variant = 'label',
+  align = 'center',
   ...props
 }: TextButtonProps) {
   return (
     <Touchable style={[styles.textButton, props.disabled && styles.disabled]} {...props}>
-      <Text variant={variant} tone={tone} align="center">
+      <Text variant={variant} tone={tone} align={align}>
         {label}
       </Text>
     </Touchable>
@@ -74,12 +76,23 @@ type IconButtonProps = {
   label: string;
   onPress: () => void;
   isDirectional?: boolean;
+  /** Inside a row or a field: a muted icon without a circle. */
+  isInline?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, isDirectional }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, isDirectional, isInline }: IconButtonProps) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.iconButton}>
-      <Icon glyph={icon} isDirectional={isDirectional} />
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.iconButton, !isInline && styles.circle]}
+    >
+      <Icon
+        glyph={icon}
+        size={isInline ? 'sm' : 'md'}
+        tone={isInline ? 'muted' : 'text'}
+        isDirectional={isDirectional}
+      />
     </Touchable>
   );
 }
@@ -97,10 +110,9 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   disabled: { opacity: opacity.disabled },
-  textButton: { flexShrink: 1, justifyContent: 'center' },
-  iconButton: {
-    alignItems: 'center',
-    justifyContent: 'center',
+  textButton: { flexShrink: 1, justifyContent: 'center', paddingVertical: spacing.sm },
+  iconButton: { alignItems: 'center', justifyContent: 'center' },
+  circle: {
     borderRadius: radius.round,
     borderWidth: sizes.border,
     borderColor: colors.border,

@@ -38,7 +38,7 @@ export function ChoiceSheet({ title, message, choices, onClose }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.overlay, { paddingTop: padding.top }]}>
+      <View onAccessibilityEscape={onClose} style={[styles.overlay, { paddingTop: padding.top }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View entering={SlideInDown} style={[layout.column, styles.sheet]}>
           <ScrollView

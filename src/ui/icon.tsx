@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDirection } from '../i18n/languages';
-import { applyOpacity, colors, ICON_STROKE_WIDTH, iconSizes, radius, type Tone } from './theme';
+import {
+  applyOpacity,
+  colors,
+  ICON_STROKE_WIDTH,
+  iconSizes,
+  radius,
+  sizes,
+  type Tone,
+} from './theme';
 
 type Props = {
   glyph: LucideIcon;
@@ -33,14 +41,15 @@ type IconDiscProps = { glyph: LucideIcon; size?: 'lg' | 'hero'; tone?: Tone };
 
 /** An icon on a tinted circle. */
 export function IconDisc({ glyph, size = 'lg', tone = 'accent' }: IconDiscProps) {
+  const diameter = size === 'lg' ? iconSizes.lg : sizes.heroDisc;
   const discStyle = {
-    width: iconSizes[size],
-    height: iconSizes[size],
+    width: diameter,
+    height: diameter,
     backgroundColor: applyOpacity(colors[tone], 'tint'),
   };
   return (
     <View style={[styles.disc, discStyle]}>
-      <Icon glyph={glyph} tone={tone} size={size === 'lg' ? 'sm' : 'md'} />
+      <Icon glyph={glyph} tone={tone} size={size === 'lg' ? 'sm' : 'lg'} />
     </View>
   );
 }

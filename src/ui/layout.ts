@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from './theme';
 
 const COMPACT_HEIGHT = 700;
+const NARROW_WIDTH = 360;
 const LARGE_FONT_SCALE = 1.3;
 
 export const layout = StyleSheet.create({
@@ -27,6 +28,10 @@ export function useScreenPadding(isSheet = false): { top: number; bottom: number
 
 export function useIsCompactHeight(): boolean {
   return useWindowDimensions().height < COMPACT_HEIGHT;
+}
+
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < NARROW_WIDTH;
 }
 
 /** True when text is so large that side-by-side content must stack. */

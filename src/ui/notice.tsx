@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from './button';
 import { Icon } from './icon';
+import { useIsLargeText } from './layout';
 import { Text } from './text';
 import { applyOpacity, colors, radius, sizes, spacing, type Tone } from './theme';
 import { useAnnouncement } from './use-announcement';
@@ -18,11 +19,14 @@ export type NoticeProps = {
 /** An inline banner: what happened, and the next steps. */
 export function Notice({ icon, tone, title, message, actions = [] }: NoticeProps) {
   useAnnouncement(title);
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.notice, { borderColor: applyOpacity(colors[tone], 'outline') }]}>
-      <View style={styles.icon}>
-        <Icon glyph={icon} tone={tone} size="sm" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.icon}>
+          <Icon glyph={icon} tone={tone} size="sm" />
+        </View>
+      )}
       <View style={styles.content}>
         <Text variant="label">{title}</Text>
         {message !== undefined && (
@@ -33,7 +37,7 @@ export function Notice({ icon, tone, title, message, actions = [] }: NoticeProps
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action) => (
-              <TextButton key={action.label} {...action} />
+              <TextButton key={action.label} align="start" {...action} />
             ))}
           </View>
         )}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
+import { useIsLargeText } from './layout';
 import { Text } from './text';
 import { sizes, spacing, type Tone } from './theme';
 import { Toggle } from './toggle';
@@ -15,6 +16,8 @@ type ContentProps = {
   subtitle?: string;
   /** Shown at the end of the title's line, or below it when both do not fit. */
   value?: string;
+  /** Shown in the same way on the subtitle's line. */
+  detail?: ReactNode;
   icon?: LucideIcon;
   /** Of the icon. `danger` colours the title too. */
   tone?: Tone;
@@ -23,12 +26,15 @@ type ContentProps = {
   trailing?: ReactNode;
 };
 
-function RowContent({ title, subtitle, value, icon, tone, leading, trailing }: ContentProps) {
+function RowContent(props: ContentProps) {
+  const { title, subtitle, value, detail, icon, tone, leading, trailing } = props;
+  // Large text needs the width of the icon, which only decorates.
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {icon ? <Icon glyph={icon} tone={tone ?? 'accent'} /> : leading}
+      {icon ? !isLargeText && <Icon glyph={icon} tone={tone ?? 'accent'} /> : leading}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
+        <View style={styles.line}>
           <Text variant="row" tone={tone === 'danger' ? tone : 'text'} style={styles.wrapping}>
             {title}
           </Text>
@@ -39,9 +45,12 @@ function RowContent({ title, subtitle, value, icon, tone, leading, trailing }: C
           )}
         </View>
         {subtitle !== undefined && (
-          <Text variant="caption" tone="muted">
-            {subtitle}
-          </Text>
+          <View style={styles.line}>
+            <Text variant="caption" tone="muted" style={styles.wrapping}>
+              {subtitle}
+            </Text>
+            {detail}
+          </View>
         )}
       </View>
       {trailing}
@@ -100,15 +109,18 @@ export function RadioRow({ isSelected, onPress, label, ...content }: RadioRowPro
 type SwitchRowProps = ContentProps & { isOn: boolean; onToggle: (isOn: boolean) => void };
 
 export function SwitchRow({ isOn, onToggle, ...content }: SwitchRowProps) {
+  const isStacked = useIsLargeText();
   return (
     <Toggle
       label={content.title}
       hint={content.subtitle}
       value={isOn}
       onValueChange={onToggle}
-      style={styles.row}
+      style={[styles.row, isStacked && styles.stacked]}
     >
-      <RowContent {...content} />
+      <View style={isStacked ? styles.fullWidthContent : styles.content}>
+        <RowContent {...content} />
+      </View>
     </Toggle>
   );
 }
@@ -120,10 +132,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.row,
   },
+  stacked: { flexWrap: 'wrap' },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fullWidthContent: { width: '100%', flexDirection: 'row' },
   texts: { flex: 1, gap: spacing.xxs },
-  titleLine: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -17,7 +17,7 @@ import {
 import { IconButton } from './button';
 import { layout, useScreenPadding } from './layout';
 import { Text } from './text';
-import { colors, FIXED_TEXT_MAX_SCALE, sizes, spacing } from './theme';
+import { colors, maxFontScales, sizes, spacing } from './theme';
 import { ToastHost } from './toast';
 
 function StackHeader({ title }: { title: string }) {
@@ -25,7 +25,13 @@ function StackHeader({ title }: { title: string }) {
   return (
     <>
       <IconButton icon={ChevronLeft} label={t('back')} onPress={router.back} isDirectional />
-      <Text role="heading" variant="heading" align="center" style={styles.stackTitle}>
+      <Text
+        role="heading"
+        variant="heading"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.sheetTitle}
+        style={styles.stackTitle}
+      >
         {title}
       </Text>
     </>
@@ -36,12 +42,7 @@ function SheetHeader({ title }: { title: string }) {
   const { t } = useTranslation();
   return (
     <>
-      <Text
-        role="heading"
-        variant="sheetTitle"
-        maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
-        style={styles.sheetTitle}
-      >
+      <Text role="heading" variant="sheetTitle" style={styles.sheetTitle}>
         {title}
       </Text>
       <IconButton icon={X} label={t('close')} onPress={router.back} />
@@ -63,7 +64,13 @@ export function Screen({ title, isSheet, children, footer }: ScreenProps) {
   const padding = useScreenPadding(isSheet);
   return (
     // On iOS the scroll view adjusts its own insets, which also works inside a sheet.
-    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS !== 'ios'} style={layout.screen}>
+    // An iOS sheet resizes a scroll view that is its direct child, so this view must not collapse.
+    <KeyboardAvoidingView
+      collapsable={false}
+      behavior="padding"
+      enabled={Platform.OS !== 'ios'}
+      style={layout.screen}
+    >
       <View style={[layout.column, styles.header, { paddingTop: padding.top }]}>
         {isSheet ? <SheetHeader title={title} /> : <StackHeader title={title} />}
       </View>
@@ -73,7 +80,7 @@ export function Screen({ title, isSheet, children, footer }: ScreenProps) {
           {footer}
         </View>
       )}
-      <ToastHost />
+      <ToastHost top={padding.top} />
     </KeyboardAvoidingView>
   );
 }
@@ -83,6 +90,7 @@ export function useScrollProps(refresh?: RefreshControlProps) {
   const padding = useScreenPadding();
   return {
     automaticallyAdjustKeyboardInsets: true,
+    indicatorStyle: 'white',
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [layout.column, styles.content, { paddingBottom: padding.bottom }],
     refreshControl: refresh && (

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
-import { colors, radius, sizes, spacing, typography } from './theme';
+import { colors, maxFontScales, radius, sizes, spacing, typography } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 type InputProps = TextInputProps & {
@@ -19,10 +19,18 @@ type InputProps = TextInputProps & {
 export function Input({ label, icon, isInvalid, trailing, style, onBlur, ...props }: InputProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        !trailing && styles.withoutTrailing,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
       {icon && <Icon glyph={icon} size="sm" tone="muted" />}
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={maxFontScales.input}
         keyboardAppearance="dark"
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
@@ -68,13 +76,20 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingStart: spacing.lg,
-    paddingEnd: spacing.xs,
     borderRadius: radius.field,
     borderWidth: sizes.border,
     borderColor: colors.separator,
     backgroundColor: colors.surface,
   },
+  withoutTrailing: { paddingEnd: spacing.lg },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
-  input: { ...typography.input, flex: 1, minWidth: 0, minHeight: sizes.field, color: colors.text },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.field,
+    color: colors.text,
+    textAlign: 'start',
+  },
 });

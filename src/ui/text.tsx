@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { colors, typography, type Tone } from './theme';
+import { colors, maxFontScales, typography, type Tone } from './theme';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -11,6 +11,7 @@ type Props = TextProps & {
 export function Text({ variant = 'body', tone = 'text', align = 'start', style, ...props }: Props) {
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[typography[variant], { color: colors[tone], textAlign: align }, style]}
       {...props}
     />

@@ -44,6 +44,7 @@ export const spacing = {
   xxs: 2,
   xs: 4,
   sm: 8,
+  row: 10,
   md: 12,
   lg: 16,
   screen: 20,
@@ -63,8 +64,11 @@ export const sizes = {
   field: 48,
   button: 54,
   row: 60,
+  heroDisc: 76,
   connectButton: 192,
   connectButtonCompact: 152,
+  connectCaptionTop: 128,
+  connectCaptionTopCompact: 94,
   homeControls: 300,
   homeControlsCompact: 280,
   illustrationWidth: 200,
@@ -89,7 +93,28 @@ export const typography = {
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
-/** The largest font scale for text whose container cannot grow. */
-export const FIXED_TEXT_MAX_SCALE = 1.2;
+/** Body text grows to twice its size, and titles less, as in the systems' own text styles. */
+export const maxFontScales: Record<keyof typeof typography, number> = {
+  display: 1.25,
+  sheetTitle: 1.35,
+  title: 1.6,
+  wordmark: 1,
+  heading: 1.8,
+  row: 2,
+  input: 2,
+  body: 2,
+  label: 2,
+  caption: 2,
+  captionStrong: 2,
+};
 
-export const durationsMs = { fade: 240, crossFade: 600, pulse: 900, spin: 1100 } as const;
+/** The largest font scale for text whose container cannot grow. */
+export const FIXED_TEXT_MAX_SCALE = 1.1;
+
+export const durationsMs = {
+  fade: 240,
+  crossFade: 600,
+  pulse: 900,
+  spin: 1100,
+  toast: 4000,
+} as const;

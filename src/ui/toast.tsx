@@ -1,75 +1,70 @@
 import { useIsFocused } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { create } from 'zustand';
 
 import { Icon } from './icon';
+import { layout } from './layout';
 import { Text } from './text';
-import { colors, radius, sizes, spacing } from './theme';
-import { useAnnouncement } from './use-announcement';
-
-const TOAST_DURATION_MS = 4000;
+import { applyOpacity, colors, durationsMs, radius, sizes, spacing } from './theme';
+import { announceMessage } from './use-announcement';
 
 type Toast = { message: string; tone: 'success' | 'danger' };
 
 const useToast = create<Toast | null>(() => null);
+let dismissalTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   useToast.setState({ message, tone }, true);
+  announceMessage(message);
+  clearTimeout(dismissalTimer);
+  dismissalTimer = setTimeout(() => useToast.setState(null, true), durationsMs.toast);
 }
 
-function ToastCard({ toast }: { toast: Toast }) {
-  useAnnouncement(toast.message);
-  useEffect(() => {
-    const timer = setTimeout(() => useToast.setState(null, true), TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
+function ToastCard({ message, tone }: Toast) {
   return (
-    <Animated.View entering={FadeInDown} exiting={FadeOut} style={styles.card}>
-      <Icon glyph={toast.tone === 'success' ? CircleCheck : CircleAlert} tone={toast.tone} />
+    <Animated.View
+      entering={FadeInUp}
+      exiting={FadeOut}
+      style={[styles.card, { borderColor: applyOpacity(colors[tone], 'outline') }]}
+    >
+      <Icon glyph={tone === 'success' ? CircleCheck : CircleAlert} tone={tone} />
       <Text variant="label" style={styles.message}>
-        {toast.message}
+        {message}
       </Text>
     </Animated.View>
   );
 }
 
-/** Each screen has its own host, because a native sheet covers everything in the root view. */
-export function ToastHost() {
+/**
+ * Shows the toast over the screen's header, clear of the main actions and the keyboard. Each screen
+ * has its own host, because a native sheet covers everything in the root view.
+ */
+export function ToastHost({ top }: { top: number }) {
   const toast = useToast();
   const isFocused = useIsFocused();
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.host, { bottom: insets.bottom + sizes.button + spacing.xxl }]}>
-      {toast && isFocused && <ToastCard toast={toast} />}
+    <View style={[layout.column, styles.host, { top: top - spacing.xs }]}>
+      {toast && isFocused && <ToastCard {...toast} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    start: spacing.screen,
-    end: spacing.screen,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  host: { position: 'absolute', paddingHorizontal: spacing.md, pointerEvents: 'none' },
   card: {
-    maxWidth: '100%',
+    minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radius.overArtwork,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
     borderWidth: sizes.border,
-    borderColor: colors.border,
     backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 ${spacing.sm}px ${spacing.xl}px ${colors.scrim}`,
   },
-  message: { flexShrink: 1 },
+  message: { flex: 1 },
 });

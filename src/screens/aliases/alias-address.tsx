@@ -11,7 +11,7 @@ type Props = { address: string; tone: Tone; isProminent?: boolean };
 export function AliasAddress({ address, tone, isProminent }: Props) {
   const language = useLanguage();
   return (
-    <View style={[styles.address, isProminent && styles.centered]}>
+    <View style={[styles.address, { direction: 'ltr' }, isProminent && styles.centered]}>
       {address.split(/(?=@)/).map((part) => (
         <Text key={part} variant={isProminent ? 'heading' : 'body'} tone={tone} style={styles.part}>
           {isolateLeftToRight(part, language)}
@@ -22,7 +22,7 @@ export function AliasAddress({ address, tone, isProminent }: Props) {
 }
 
 const styles = StyleSheet.create({
-  address: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', direction: 'ltr' },
+  address: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
   centered: { justifyContent: 'center' },
   part: { maxWidth: '100%' },
 });

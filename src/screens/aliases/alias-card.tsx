@@ -10,6 +10,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { Alias } from '../../aliases/alias';
 import { isolateLeftToRight } from '../../i18n/direction-marks';
 import { useLanguage } from '../../i18n/use-language';
+import { IconButton } from '../../ui/button';
 import { ChoiceSheet } from '../../ui/choice-sheet';
 import { Icon } from '../../ui/icon';
 import { useIsLargeText } from '../../ui/layout';
@@ -53,13 +54,14 @@ export function AliasCard({ alias }: { alias: Alias }) {
           >
             {title}
           </Text>
-          <Touchable
-            aria-label={t('card.actions', { name })}
-            onPress={openMenu}
-            style={styles.menuButton}
-          >
-            <Icon glyph={Ellipsis} size="sm" tone="secondary" />
-          </Touchable>
+          <View style={styles.menuButton}>
+            <IconButton
+              isInline
+              icon={Ellipsis}
+              label={t('card.actions', { name })}
+              onPress={openMenu}
+            />
+          </View>
           <Toggle label={t('card.toggle', { name })} value={isEnabled} onValueChange={setEnabled} />
         </View>
         <Touchable
@@ -137,5 +139,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
-  menuButton: { alignItems: 'center', justifyContent: 'center', marginHorizontal: -spacing.xs },
+  menuButton: { marginHorizontal: -spacing.xs },
 });

@@ -8,6 +8,7 @@ import { isolateLeftToRight } from '../../i18n/direction-marks';
 import { useLanguage } from '../../i18n/use-language';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
+import { useIsNarrow } from '../../ui/layout';
 import { SkeletonBlock } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import {
@@ -19,18 +20,23 @@ import {
   typography,
 } from '../../ui/theme';
 
+/** An IPv6 address of six or more groups breaks after the fourth, not inside a group. */
+const LINE_PATTERN = /^(?:[^:]*:){4}(?=.*:)|.+/g;
+
 function Address({ address }: { address: string }) {
-  const isIpv6 = address.includes(':');
+  const language = useLanguage();
+  const ipv4Variant = useIsNarrow() ? 'sheetTitle' : 'display';
+  const lines = address.match(LINE_PATTERN) ?? [];
   return (
     <Text
-      variant={isIpv6 ? 'title' : 'display'}
+      variant={address.includes(':') ? 'title' : ipv4Variant}
       align="center"
-      numberOfLines={isIpv6 ? undefined : 1}
-      adjustsFontSizeToFit={!isIpv6}
-      maxFontSizeMultiplier={isIpv6 ? undefined : FIXED_TEXT_MAX_SCALE}
+      numberOfLines={lines.length}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={FIXED_TEXT_MAX_SCALE}
       style={styles.address}
     >
-      {isolateLeftToRight(address, useLanguage())}
+      {lines.map((line) => isolateLeftToRight(line, language)).join('\n')}
     </Text>
   );
 }
@@ -66,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     overflow: 'hidden',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xl,
     borderRadius: radius.card,
     backgroundColor: colors.surface,

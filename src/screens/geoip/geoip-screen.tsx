@@ -10,7 +10,7 @@ import { Screen, ScreenContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useNow } from '../../ui/use-now';
 import { AddressCard } from './address-card';
-import { ExitVerdict, LookupDetails } from './lookup-details';
+import { ExitMismatchNotice, LookupDetails, VerifiedExitRow } from './lookup-details';
 
 /** The database's licence, CC BY 4.0, requires this link. */
 const ATTRIBUTION_URL = 'https://db-ip.com';
@@ -58,9 +58,10 @@ export function GeoIpScreen() {
   return (
     <Screen title={t('title')} footer={footer}>
       <ScreenContent>
+        <ExitMismatchNotice />
         <AddressCard />
         <LookupDetails />
-        <ExitVerdict />
+        <VerifiedExitRow />
         <TextButton
           role="link"
           variant="caption"

@@ -17,24 +17,26 @@ import { Skeleton, SkeletonRows } from '../../ui/skeleton';
 /** The API's country code for an address that is not in its database. */
 const UNKNOWN_COUNTRY_CODE = 'ZZ';
 
-export function ExitVerdict() {
+export function ExitMismatchNotice() {
   const { t } = useTranslation(['geoip', 'home']);
-  const language = useLanguage();
-  const { verifiedExit, hasExitMismatch } = useGeoIp();
+  if (!useGeoIp().hasExitMismatch) return null;
+  return (
+    <Notice
+      icon={ShieldAlert}
+      tone="danger"
+      title={t('exitMismatch.title')}
+      message={t('exitMismatch.message')}
+      actions={[
+        { label: t('home:actions.chooseLocation'), onPress: () => router.navigate('/locations') },
+      ]}
+    />
+  );
+}
 
-  if (hasExitMismatch) {
-    return (
-      <Notice
-        icon={ShieldAlert}
-        tone="danger"
-        title={t('exitMismatch.title')}
-        message={t('exitMismatch.message')}
-        actions={[
-          { label: t('home:actions.chooseLocation'), onPress: () => router.navigate('/locations') },
-        ]}
-      />
-    );
-  }
+export function VerifiedExitRow() {
+  const { t } = useTranslation('geoip');
+  const language = useLanguage();
+  const { verifiedExit } = useGeoIp();
   if (!verifiedExit) return null;
   return (
     <Group>

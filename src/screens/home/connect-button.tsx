@@ -37,6 +37,7 @@ export function ConnectButton({ diameter, onPress }: Props) {
   const { icon, motion, tone: enabledTone } = STATUS_STYLES[shownStatus];
   const tone = buttonAction ? enabledTone : 'muted';
   const isCompact = diameter < sizes.connectButton;
+  const captionTop = isCompact ? sizes.connectCaptionTopCompact : sizes.connectCaptionTop;
   const statusText = t(`status.${shownStatus}`);
   useAnnouncement(statusText);
   useStatusHaptics();
@@ -46,25 +47,29 @@ export function ConnectButton({ diameter, onPress }: Props) {
     if (buttonAction) onPress(buttonAction);
   }
 
+  // The caption is outside the control, so that a screen reader can read the timer in it.
   return (
-    <Touchable
-      testID="connect-button"
-      aria-label={t('connectButton', {
-        status: statusText,
-        action: t(`actions.${buttonAction ?? 'connect'}`),
-      })}
-      disabled={buttonAction === null}
-      onPress={handlePress}
-      style={[styles.button, { width: diameter, height: diameter }]}
-    >
-      <ConnectRing color={colors[tone]} diameter={diameter} motion={motion} />
-      <Animated.View
-        key={shownStatus}
-        entering={FadeIn.duration(durationsMs.fade)}
-        style={styles.content}
+    <View>
+      <Touchable
+        testID="connect-button"
+        aria-label={t('connectButton', {
+          status: statusText,
+          action: t(`actions.${buttonAction ?? 'connect'}`),
+        })}
+        disabled={buttonAction === null}
+        onPress={handlePress}
+        style={[
+          styles.button,
+          { width: diameter, height: diameter, paddingBottom: diameter - captionTop },
+        ]}
       >
-        <Icon glyph={icon} tone={tone} size={isCompact ? 'lg' : 'hero'} />
-        <View style={styles.texts}>
+        <ConnectRing color={colors[tone]} diameter={diameter} motion={motion} />
+        <Animated.View
+          key={shownStatus}
+          entering={FadeIn.duration(durationsMs.fade)}
+          style={styles.content}
+        >
+          <Icon glyph={icon} tone={tone} size={isCompact ? 'lg' : 'hero'} />
           <Text
             variant={isCompact ? 'label' : 'title'}
             align="center"
@@ -74,15 +79,27 @@ export function ConnectButton({ diameter, onPress }: Props) {
           >
             {statusText}
           </Text>
-          <ConnectCaption />
-        </View>
-      </Animated.View>
-    </Touchable>
+        </Animated.View>
+      </Touchable>
+      <View style={[styles.caption, { top: captionTop }]}>
+        <ConnectCaption />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', borderRadius: radius.round },
-  content: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
-  texts: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.xxs },
+  button: { justifyContent: 'flex-end', borderRadius: radius.round },
+  content: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.xxs,
+  },
+  caption: {
+    position: 'absolute',
+    start: spacing.screen,
+    end: spacing.screen,
+    pointerEvents: 'none',
+  },
 });

@@ -51,4 +51,4 @@ export function ConnectCaption() {
   return <Caption>{t(`caption.${buttonAction}`)}</Caption>;
 }
 
-const styles = StyleSheet.create({ caption: { maxWidth: '84%', fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ caption: { fontVariant: ['tabular-nums'] } });

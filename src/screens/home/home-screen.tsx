@@ -35,29 +35,32 @@ function PauseButton({ onPress }: { onPress: () => void }) {
  * notice moves the button. The rest of the window fits the cards and a notice.
  */
 function useStageLayout() {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const padding = useScreenPadding();
   const isCompact = useIsCompactHeight();
   const diameter = isCompact ? sizes.connectButtonCompact : sizes.connectButton;
-  const controlsHeight = isCompact ? sizes.homeControlsCompact : sizes.homeControls;
+  const controlsHeight =
+    Math.max(1, fontScale) * (isCompact ? sizes.homeControlsCompact : sizes.homeControls);
   const minimumHeight = padding.top + sizes.touchTarget + spacing.lg + diameter;
   const stageHeight = Math.max(minimumHeight, height - padding.bottom - controlsHeight);
-  return { diameter, stageHeight, padding };
+  return { diameter, stageHeight, padding, isCompact };
 }
 
 export function HomeScreen() {
-  const { location, canPause } = useConnection();
+  const { status, location, canPause } = useConnection();
   const notice = useHomeNotice();
   const [sheet, setSheet] = useState<HomeSheet | null>(null);
   const actions = useHomeActions(setSheet);
-  const { diameter, stageHeight, padding } = useStageLayout();
+  const { diameter, stageHeight, padding, isCompact } = useStageLayout();
+  // These notices are the tallest, and neither tool works until the user has acted on one.
+  const areToolsHidden = notice?.isTrafficBlocked && status !== 'reconnecting';
 
   return (
     <View style={layout.screen}>
       <Backdrop source={getBackdropSource(location)} />
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[layout.column, styles.content, { paddingBottom: padding.bottom }]}
+        contentContainerStyle={[styles.content, { paddingBottom: padding.bottom }]}
       >
         <View style={[styles.stage, { height: stageHeight, paddingTop: padding.top }]}>
           <HomeHeader />
@@ -66,28 +69,31 @@ export function HomeScreen() {
           </View>
         </View>
         <View style={styles.belowButton}>
-          {canPause && !notice && <PauseButton onPress={actions.pause} />}
+          {canPause && status !== 'connecting' && !notice && (
+            <PauseButton onPress={actions.pause} />
+          )}
         </View>
-        <View style={styles.controls}>
+        <View style={[layout.column, styles.controls]}>
           {notice && <HomeNoticeBanner notice={notice} actions={actions} />}
-          <ToolTiles />
-          <LocationCard />
+          {!areToolsHidden && <ToolTiles />}
+          <LocationCard isCompact={isCompact || notice !== null} />
         </View>
       </ScrollView>
       {sheet && <HomeSheets sheet={sheet} onChange={setSheet} />}
-      <ToastHost />
+      <ToastHost top={padding.top} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  stage: { justifyContent: 'space-between' },
+  stage: { justifyContent: 'space-between', paddingHorizontal: spacing.screen },
   centered: { alignItems: 'center' },
-  belowButton: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.lg },
+  belowButton: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.screen },
   pause: {
     gap: spacing.sm,
-    marginVertical: spacing.md,
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.round,
   },

@@ -12,7 +12,6 @@ import { useLanguage } from '../../i18n/use-language';
 import { isLocationLocked } from '../../locations/location-selection';
 import { Flag } from '../../ui/flag';
 import { Icon } from '../../ui/icon';
-import { useIsCompactHeight } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { useConnection } from '../../vpn/use-connection';
@@ -27,18 +26,18 @@ function useLocationTexts(): { title: string; subtitle: string } {
 
   const title = getCityName(location.city, language);
   const country = getCountryName(location.countryCode, language);
-  if (verifiedExit && result) {
+  // An IPv6 address would take two more lines; Geo IP shows it.
+  if (verifiedExit && result && !result.ip.includes(':')) {
     return { title, subtitle: t('location.withAddress', { country, address: result.ip }) };
   }
   return { title, subtitle: isSuggested ? t('location.suggested', { country }) : country };
 }
 
-export function LocationCard() {
+export function LocationCard({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation(['home', 'geoip', 'locations']);
   const { location } = useConnection();
   const { title, subtitle } = useLocationTexts();
   const isEntitled = useIsEntitled();
-  const isCompact = useIsCompactHeight();
   const isLocked = location !== null && isLocationLocked(location, isEntitled);
   const isVerified = useGeoIp().verifiedExit !== null;
   const labelParts = [
@@ -62,14 +61,22 @@ export function LocationCard() {
           {subtitle}
         </Text>
       </View>
-      {isVerified && <Icon glyph={BadgeCheck} size="sm" tone="success" />}
-      {isLocked && <Icon glyph={Lock} size="sm" tone="warning" />}
-      <Icon glyph={ChevronRight} tone="muted" isDirectional />
+      <View style={styles.indicators}>
+        {isVerified && <Icon glyph={BadgeCheck} size="sm" tone="success" />}
+        {isLocked && <Icon glyph={Lock} size="sm" tone="warning" />}
+        <Icon glyph={ChevronRight} tone="muted" isDirectional />
+      </View>
     </HomeCard>
   );
 }
 
 const styles = StyleSheet.create({
   tall: { paddingVertical: spacing.lg },
+  indicators: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginEnd: -spacing.xs,
+  },
   texts: { flex: 1, gap: spacing.xxs },
 });

@@ -9,7 +9,7 @@ import { useAliases } from '../../aliases/use-aliases';
 import { PROTECTION_STYLES } from '../../components/protection-style';
 import { useGeoIp } from '../../geoip/use-geoip';
 import { Icon } from '../../ui/icon';
-import { useIsLargeText } from '../../ui/layout';
+import { useIsLargeText, useIsNarrow } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing, type Tone } from '../../ui/theme';
 import { HomeCard } from './home-card';
@@ -17,13 +17,14 @@ import { HomeCard } from './home-card';
 type TileProps = { icon: LucideIcon; title: string; value: string; tone?: Tone; href: string };
 
 function Tile({ icon, title, value, tone, href }: TileProps) {
+  const isNarrow = useIsNarrow();
   return (
     <HomeCard
       label={`${title}, ${value}`}
       onPress={() => router.navigate(href)}
       style={styles.tile}
     >
-      <Icon glyph={icon} size="sm" tone={tone ?? 'accent'} />
+      {!isNarrow && <Icon glyph={icon} size="sm" tone={tone ?? 'accent'} />}
       <View style={styles.texts}>
         <Text variant="caption" tone="muted">
           {title}
@@ -80,6 +81,6 @@ const styles = StyleSheet.create({
   tiles: { gap: spacing.sm },
   sideBySide: { flexDirection: 'row' },
   half: { flex: 1 },
-  tile: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
+  tile: { flexGrow: 1, gap: spacing.sm, paddingEnd: spacing.sm },
   texts: { flex: 1 },
 });

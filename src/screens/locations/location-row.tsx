@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { LocationEntry } from '../../locations/location-search';
 import { Flag } from '../../ui/flag';
 import { Icon } from '../../ui/icon';
+import { useIsLargeText, useIsNarrow } from '../../ui/layout';
 import { Meter } from '../../ui/meter';
 import { RadioRow } from '../../ui/row';
 import { applyOpacity, colors, radius, sizes, spacing, type Tone } from '../../ui/theme';
@@ -18,6 +19,19 @@ const HIGH_LOAD = 80;
 function getLoadTone(load: number): Tone {
   if (load >= HIGH_LOAD) return 'danger';
   return load >= MODERATE_LOAD ? 'warning' : 'success';
+}
+
+function SelectableFlag({ countryCode, isSelected }: { countryCode: string; isSelected: boolean }) {
+  return (
+    <View>
+      <Flag countryCode={countryCode} />
+      {isSelected && (
+        <View style={styles.checkMark}>
+          <Icon glyph={Check} size="xs" tone="onAccent" />
+        </View>
+      )}
+    </View>
+  );
 }
 
 type Props = {
@@ -41,6 +55,18 @@ export function LocationRow({
   const { location, countryName: country, cityName: city } = entry;
   const loadRatio = location.load / 100;
   const label = t('rowLabel', { city, country, load: loadRatio });
+  // The country's name needs the width, so the indicators, and then the flag, move below it.
+  const isFlagBelow = useIsLargeText();
+  const areIndicatorsBelow = useIsNarrow() || isFlagBelow;
+
+  const flag = <SelectableFlag countryCode={location.countryCode} isSelected={isSelected} />;
+  const indicators = (
+    <View style={styles.indicators}>
+      {isLocked && <Icon glyph={Lock} size="xs" tone="muted" />}
+      <Meter ratio={loadRatio} width={sizes.loadBar} tone={getLoadTone(location.load)} />
+      {isFlagBelow && flag}
+    </View>
+  );
 
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
@@ -51,22 +77,9 @@ export function LocationRow({
           label={isLocked ? `${label}, ${t('locked')}` : label}
           isSelected={isSelected}
           onPress={onSelect}
-          leading={
-            <View>
-              <Flag countryCode={location.countryCode} />
-              {isSelected && (
-                <View style={styles.checkMark}>
-                  <Icon glyph={Check} size="xs" tone="onAccent" />
-                </View>
-              )}
-            </View>
-          }
-          trailing={
-            <View style={styles.indicators}>
-              {isLocked && <Icon glyph={Lock} size="xs" tone="muted" />}
-              <Meter ratio={loadRatio} width={sizes.loadBar} tone={getLoadTone(location.load)} />
-            </View>
-          }
+          leading={!isFlagBelow && flag}
+          detail={areIndicatorsBelow && indicators}
+          trailing={!areIndicatorsBelow && indicators}
         />
       </View>
       <Touchable

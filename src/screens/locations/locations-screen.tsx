@@ -5,15 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocations } from '../../locations/use-locations';
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Icon } from '../../ui/icon';
 import { layout } from '../../ui/layout';
 import { Screen, ScreenContent } from '../../ui/screen';
 import { Skeleton, SkeletonRows } from '../../ui/skeleton';
 import { Input } from '../../ui/text-field';
 import { spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
 import { LocationList } from './location-list';
 
 function SearchableLocations() {
@@ -34,13 +32,12 @@ function SearchableLocations() {
           enterKeyHint="search"
           trailing={
             query !== '' && (
-              <Touchable
-                aria-label={t('clearSearch')}
+              <IconButton
+                isInline
+                icon={CircleX}
+                label={t('clearSearch')}
                 onPress={() => setQuery('')}
-                style={styles.clear}
-              >
-                <Icon glyph={CircleX} size="sm" tone="muted" />
-              </Touchable>
+              />
             )
           }
         />
@@ -90,5 +87,4 @@ export function LocationsScreen() {
 
 const styles = StyleSheet.create({
   search: { paddingVertical: spacing.xs },
-  clear: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import { getCityName, getCountryName } from '../../i18n/place-names';
 import { useLanguage } from '../../i18n/use-language';
 import type { ServerLocation } from '../../locations/locations-query';
 import { IconDisc } from '../../ui/icon';
+import { useIsLargeText } from '../../ui/layout';
 import { RadioRow } from '../../ui/row';
 import { applyOpacity, colors, radius, sizes } from '../../ui/theme';
 
@@ -14,6 +15,7 @@ type Props = { location: ServerLocation; isSelected: boolean; onSelect: () => vo
 export function SuggestedRow({ location, isSelected, onSelect }: Props) {
   const { t } = useTranslation('locations');
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const city = getCityName(location.city, language);
   const country = getCountryName(location.countryCode, language);
   return (
@@ -21,7 +23,7 @@ export function SuggestedRow({ location, isSelected, onSelect }: Props) {
       <RadioRow
         title={t('suggested')}
         subtitle={t('cityAndCountry', { city, country })}
-        leading={<IconDisc glyph={Zap} />}
+        leading={!isLargeText && <IconDisc glyph={Zap} />}
         isSelected={isSelected}
         onPress={onSelect}
       />

@@ -18,6 +18,11 @@ const FADE_COLORS = [
   colors.background,
 ] as const;
 
+const STATUS_BAR_SCRIM_COLORS = [
+  applyOpacity(colors.background, 'outline'),
+  applyOpacity(colors.background, 'none'),
+] as const;
+
 /** The city that the user asked for, the plan's name and the reason. It takes the spare height. */
 export function PaywallHero({ reason, location }: PaywallRequest) {
   const { t } = useTranslation('billing');
@@ -33,6 +38,10 @@ export function PaywallHero({ reason, location }: PaywallRequest) {
         source={getBackdropSource(reason === 'lapse' ? selected : location)}
         contentPosition={{ top: '24%' }}
         style={StyleSheet.absoluteFill}
+      />
+      <LinearGradient
+        colors={STATUS_BAR_SCRIM_COLORS}
+        style={[styles.statusBarScrim, { height: padding.top + sizes.touchTarget }]}
       />
       <LinearGradient colors={FADE_COLORS} locations={[0, 0.5, 1]} style={styles.fade}>
         <View style={[layout.column, styles.texts]}>
@@ -54,6 +63,7 @@ export function PaywallHero({ reason, location }: PaywallRequest) {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: 'flex-end' },
+  statusBarScrim: { position: 'absolute', top: 0, width: '100%' },
   // The padding keeps the title below the close button.
   fade: { paddingTop: sizes.row },
   texts: { gap: spacing.xxs },

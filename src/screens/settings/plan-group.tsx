@@ -38,7 +38,9 @@ function PlanRow() {
 
   return (
     <ActionRow
-      leading={<IconDisc glyph={Sparkles} tone={isEntitled ? 'warning' : 'accent'} />}
+      leading={
+        !isLargeText && <IconDisc glyph={Sparkles} tone={isEntitled ? 'warning' : 'accent'} />
+      }
       title={t(isEntitled ? 'status.plusPlan' : 'status.freePlan')}
       subtitle={t(`status.${status?.kind ?? 'free'}`, { date: status?.date })}
       value={isLargeText ? actionLabel : undefined}

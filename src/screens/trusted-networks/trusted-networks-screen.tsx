@@ -60,6 +60,7 @@ export function TrustedNetworksScreen() {
                 subtitle={ssid === currentSsid ? t('current') : undefined}
                 trailing={
                   <IconButton
+                    isInline
                     icon={Trash}
                     label={t('remove', { ssid })}
                     onPress={() => removeTrustedNetwork(ssid)}

@@ -1,0 +1,81 @@
+import type { AppDriver } from '../support/app-driver';
+import type { ScreenState } from '../support/screen-state';
+import { endSubscriptionWhileConnected } from './home-notices';
+
+const path = '/paywall?reason=upgrade';
+
+function subscribe(app: AppDriver) {
+  return app.press('Subscribe');
+}
+
+export const PAYWALL_STATES: ScreenState[] = [
+  {
+    name: 'paywall',
+    isMain: true,
+    path: '/paywall?reason=location&locationId=au-sydney',
+    expected: 'Unlock Sydney',
+  },
+  {
+    name: 'paywall-monthly',
+    path: '/paywall?reason=alias',
+    reach: ({ page }) => page.getByRole('radio', { name: 'Monthly' }).click(),
+    expected: 'a month. Renews',
+  },
+  {
+    name: 'paywall-loading',
+    path,
+    prepareDevice: ({ billing }) => (billing.waitForStore = () => new Promise(() => {})),
+    expected: 'Loading',
+  },
+  {
+    name: 'paywall-purchasing',
+    path,
+    prepareBackend: (backend) => backend.stallRoute('POST /entitlement'),
+    reach: subscribe,
+    expected: 'Completing purchase',
+  },
+  {
+    name: 'paywall-pending',
+    path,
+    prepareDevice: ({ billing }) => (billing.purchaseOutcome = 'pending'),
+    reach: subscribe,
+    expected: 'Waiting for the payment',
+  },
+  {
+    name: 'paywall-failed',
+    path,
+    prepareDevice: ({ billing }) => (billing.purchaseOutcome = 'failed'),
+    reach: subscribe,
+    expected: "The purchase didn't go through",
+  },
+  {
+    name: 'paywall-activation-delayed',
+    path,
+    prepareBackend: (backend) => backend.failRoute('POST /entitlement'),
+    reach: subscribe,
+    expected: 'Paid, but not active yet',
+  },
+  {
+    name: 'paywall-nothing-to-restore',
+    path,
+    reach: (app) => app.press('Restore'),
+    expected: 'Nothing to restore',
+  },
+  {
+    name: 'paywall-store-unreachable',
+    path,
+    prepareDevice: ({ billing }) => (billing.isReachable = false),
+    expected: "Can't reach the store",
+  },
+  {
+    name: 'paywall-blocked-after-lapse',
+    isSubscribed: true,
+    preferences: { selectedServerId: 'fr-paris' },
+    prepareDevice: ({ billing }) => (billing.isReachable = false),
+    reach: async (app) => {
+      await endSubscriptionWhileConnected(app);
+      await app.press('Renew');
+    },
+    expected: 'to reach the store',
+  },
+];
