@@ -14,6 +14,7 @@ from duskway.aliases.models import Alias, DeletedAliasId, ReverseAlias
 from duskway.models import metadata
 from tests.aliases.helpers import DESTINATION, create_alias
 from tests.support.commands import run_command
+from tests.support.outages import block_database
 
 
 async def is_stored(session, value):
@@ -92,6 +93,13 @@ async def test_rotation_makes_the_old_key_unnecessary(
         (ReverseAlias.encrypted_correspondent, ["alice@sender.example"]),
     ]:
         assert list(map(keyring.decrypt_text, await session.scalars(select(column)))) == expected
+
+
+async def test_rotation_during_a_database_outage_names_the_variable(mail_environment, database_url):
+    async with block_database(database_url):
+        result = await run_command("mail", "rotate-keys")
+    assert result.exit_code == 1
+    assert "DATABASE_URL" in result.output
 
 
 async def test_rotation_without_the_old_key_names_the_variable(subscriber, mail_environment):

@@ -39,7 +39,7 @@ def rewrite_forward(content):
     message = parse_message(content)
     headers = build_forward_headers(
         message.headers,
-        author=get_author(message, AUTHOR),
+        author=get_author(message, AUTHOR, "alias.example"),
         recipients=get_recipients(message),
         alias_address=ALIAS,
         destination=DESTINATION,

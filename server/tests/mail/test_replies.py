@@ -50,7 +50,12 @@ async def test_reply_all_reaches_each_outsider_and_not_the_owner(forward, send_r
     forwarded = await forward({"Cc": ", ".join(outsiders)})
     replies = await send_reply(forwarded.get_addresses("From", "To", "Cc"), {})
     assert sorted(reply.recipient for reply in replies) == [AUTHOR, *outsiders]
-    assert replies[0].get_addresses("To") == [AUTHOR, *outsiders]
+
+
+async def test_reply_all_lists_the_real_addresses(forward, send_reply):
+    forwarded = await forward({"Cc": "bob@sender.example"})
+    replies = await send_reply(forwarded.get_addresses("From", "To", "Cc"), {})
+    assert replies[0].get_addresses("To") == [AUTHOR, "bob@sender.example"]
 
 
 async def test_blind_copy_stays_hidden(forward, send_reply):
@@ -121,6 +126,23 @@ async def test_reply_that_quotes_the_destination_is_refused(send_reply, reverse_
     body = encode_base64_body(f"> To: {DESTINATION}".encode())
     with pytest.raises(SMTPDataError, match=r"550.*contains your real address"):
         await send_reply(reverse_aliases, {"Content-Transfer-Encoding": "base64"}, body)
+
+
+@pytest.mark.parametrize("charset", ["utf-8", "koi8-r"])
+async def test_reply_that_spells_the_destination_in_unicode_is_refused(
+    subscriber, smtp, relay, send_reply, charset
+):
+    destination = "jane@почта.example"
+    alias = await create_alias(subscriber, destination=destination)
+    await smtp.sendmail(AUTHOR, [alias["alias"]], build_message({}))
+    ascii_domain = alias["destination"].partition("@")[2]
+    headers = {
+        "Authentication-Results": DMARC_PASS.replace("inbox.example", ascii_domain),
+        "From": alias["destination"],
+    }
+    recipients = relay.deliveries.pop().get_addresses("From")
+    with pytest.raises(SMTPDataError, match=r"550.*contains your real address"):
+        await send_reply(recipients, headers, destination.encode(charset))
 
 
 async def test_reply_from_a_disabled_alias_is_refused(

@@ -27,6 +27,7 @@ from testbed.waiting import wait_until
 
 DEPLOY_DIRECTORY = REPOSITORY_ROOT / "deploy/mail"
 FORWARDER_UNIT = DEPLOY_DIRECTORY / "etc/systemd/system/duskway-forwarder.service"
+RESOLVER_CONFIG_PATH = "/etc/unbound/unbound.conf.d/duskway.conf"
 HOSTNAME = f"mail.{ALIAS_DOMAIN}"
 FORWARDER_PORT = 2525
 RELAY_PORT = 10025
@@ -177,7 +178,8 @@ class MailHost:
             records += build_domain_records(domain, provider.host, provider.dkim_key, policy)
         zone = "".join(f"local-data: '{record}'\n" for record in records)
         self.host.write_file(
-            "/etc/unbound/unbound.conf", f'server:\nlocal-zone: "." static\n{zone}'
+            "/etc/unbound/unbound.conf",
+            f'include-toplevel: "{RESOLVER_CONFIG_PATH}"\nserver:\nlocal-zone: "." static\n{zone}',
         )
         self.host.start("unbound", "unbound", "-d", "-p")
         self.host.wait_for_port(53)

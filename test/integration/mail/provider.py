@@ -20,6 +20,7 @@ DMARC_POLICIES = {
     "inbox.example": "reject",
     "sender.example": "reject",
     "cautious.example": "quarantine",
+    "sampling.example": "reject; pct=1",
     "operator.example": "none",
 }
 # The provider answers 550 to every address that starts with this.

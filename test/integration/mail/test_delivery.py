@@ -2,6 +2,7 @@ import smtplib
 
 import pytest
 
+from mail.pgp import PGP_HEADERS, build_pgp_body, verify_pgp_body
 from mail.provider import CLOSED_PREFIX, connect_smtp
 from testbed.api import ALIAS_DOMAIN
 from testbed.waiting import wait_until
@@ -15,17 +16,14 @@ from tests.mail.samples import (
 )
 
 SIZE_LIMIT = 25 * 1024 * 1024
-SEND_NOTICES = """
-import asyncio, os
-from duskway import models
-from duskway.aliases.jobs import send_destination_notices
-from duskway.database import open_transaction
+NOTICE_WORKER = """
+import os
+from duskway.worker import create_celery_app, register_jobs
 
-async def send_notices():
-    async with open_transaction(os.environ["DATABASE_URL"]) as session:
-        await send_destination_notices(session)
-
-asyncio.run(send_notices())
+app = create_celery_app(os.environ["BROKER_URL"])
+register_jobs(app, os.environ["DATABASE_URL"], {})
+app.send_task("send_destination_notices")
+app.start(["worker", "--concurrency=1"])
 """
 
 
@@ -69,6 +67,16 @@ def test_smime_signature_still_verifies(mail_host, provider, owner, tmp_path):
     assert verify_smime_message(tmp_path, provider.wait_for_delivery(owner.destination).content)
 
 
+def test_pgp_signature_still_verifies(provider, forward):
+    delivery = forward(PGP_HEADERS, build_pgp_body(provider.host))
+    assert verify_pgp_body(provider.host, delivery.body)
+
+
+def test_pgp_verifier_rejects_a_trimmed_line(provider):
+    body = build_pgp_body(provider.host).replace(b"space \r\n", b"space\r\n")
+    assert not verify_pgp_body(provider.host, body)
+
+
 def test_message_just_under_25_mb_arrives(forward):
     body = (b"x" * 998 + b"\r\n") * (SIZE_LIMIT // 1000 - 2)
     assert forward({}, body).body == body
@@ -82,6 +90,12 @@ def test_message_over_25_mb_is_refused(mail_host, owner):
 
 def test_alias_in_upper_case_is_accepted(mail_host, provider, owner):
     mail_host.send_mail(AUTHOR, [owner.alias.upper()], build_message({}))
+    assert provider.wait_for_delivery(owner.destination).body == b"Hello\r\n"
+
+
+def test_destination_that_starts_with_a_hyphen_receives_mail(mail_host, provider, create_owner):
+    owner = create_owner("-owner")
+    mail_host.send_mail(AUTHOR, [owner.alias], build_message({}))
     assert provider.wait_for_delivery(owner.destination).body == b"Hello\r\n"
 
 
@@ -117,11 +131,35 @@ def test_relay_port_refuses_other_hosts(mail_host, stranger):
         client.sendmail(AUTHOR, ["someone@inbox.example"], build_message({}))
 
 
-@pytest.mark.parametrize("domain", ["sender.example", "cautious.example", ALIAS_DOMAIN])
+@pytest.mark.parametrize(
+    "domain", ["sender.example", "cautious.example", "sampling.example", ALIAS_DOMAIN]
+)
 def test_forged_author_is_refused_before_signing(mail_host, owner, stranger, domain):
     content = build_message({"From": f"alice@{domain}"})
     with pytest.raises(smtplib.SMTPDataError, match=r"550.*DMARC"):
         mail_host.send_mail(f"alice@{domain}", [owner.alias], content, stranger)
+
+
+@pytest.mark.parametrize(
+    "author",
+    [
+        f"<other@nowhere.example> <{AUTHOR}>",
+        f"Alice ( <{AUTHOR}>",
+        f", {AUTHOR}",
+        f"{'x' * 3000} <{AUTHOR}>",
+    ],
+    ids=["two addresses", "open comment", "leading comma", "long name"],
+)
+def test_author_that_opendmarc_misreads_is_marked(mail_host, provider, owner, stranger, author):
+    mail_host.send_mail(AUTHOR, [owner.alias], build_message({"From": author}), stranger)
+    [shown_author] = provider.wait_for_delivery(owner.destination).message["From"].addresses
+    assert shown_author.display_name == "Unverified sender (alice at sender.example)"
+
+
+@pytest.mark.parametrize("domain", ["Sender.example", "no-dmarc.example"])
+def test_author_that_opendmarc_checked_keeps_the_name(forward, domain):
+    [author] = forward({"From": f"Alice <alice@{domain}>"}).message["From"].addresses
+    assert author.display_name == f"Alice (alice at {domain.lower()})"
 
 
 def test_signed_mail_passes_from_a_host_outside_spf(mail_host, provider, owner, stranger):
@@ -143,9 +181,10 @@ def test_destination_that_forwards_to_its_alias_does_not_loop(mail_host, provide
     assert sum(delivery.sender != "<>" for delivery in provider.deliveries) == 1
 
 
-def test_notice_from_the_worker_host_is_signed(mail_host, provider, owner):
+def test_notice_from_a_celery_worker_is_signed(mail_host, provider, owner, request):
     environment = mail_host.api.environment | {"SMTP_RELAY_URL": mail_host.relay_url}
-    mail_host.api.host.run("python", "-c", SEND_NOTICES, environment=environment)
+    command = ["python", "-c", NOTICE_WORKER]
+    request.addfinalizer(mail_host.api.host.start("worker", *command, environment=environment).kill)
     notice = provider.wait_for_delivery(owner.destination, b"/stop/")
     assert mail_host.verify_dkim(notice.content)
 

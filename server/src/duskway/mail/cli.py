@@ -8,6 +8,7 @@ from prometheus_client import start_http_server
 
 from duskway.aliases.key_rotation import reencrypt_aliases
 from duskway.aliases.keyring import DecryptionError, Keyring
+from duskway.commands import exit_on_database_outage
 from duskway.database import open_session_factory
 from duskway.logs import configure_logging
 from duskway.mail.server import LISTEN_ADDRESS, run_forwarder
@@ -44,7 +45,8 @@ async def serve_until_signal(settings: ForwarderSettings) -> None:
 def rotate_keys() -> None:
     """Encrypt all alias data again with the first key of ENCRYPTION_KEYS."""
     try:
-        alias_count = asyncio.run(reencrypt_database(load_settings(KeySettings)))
+        with exit_on_database_outage():
+            alias_count = asyncio.run(reencrypt_database(load_settings(KeySettings)))
     except DecryptionError as error:
         raise SystemExit(str(error)) from None
     typer.echo(f"Aliases encrypted with the first key: {alias_count}")
@@ -52,5 +54,7 @@ def rotate_keys() -> None:
 
 async def reencrypt_database(settings: KeySettings) -> int:
     keyring = Keyring(settings.encryption_keys, settings.hash_secret)
-    async with open_session_factory(settings.database_url) as session_factory:
+    async with open_session_factory(
+        settings.database_url, query_timeout_seconds=None
+    ) as session_factory:
         return await reencrypt_aliases(session_factory, keyring)

@@ -7,6 +7,7 @@ that bypasses the forwarder shows the destination.
 import re
 from collections.abc import Mapping
 
+from duskway.mail.dmarc import DMARC_REQUIRED_KEY, has_bypassed_dmarc
 from duskway.mail.mailboxes import (
     Mailbox,
     build_address_header,
@@ -19,6 +20,7 @@ from duskway.mail.mailboxes import (
 from duskway.mail.message import Header, Message, build_header
 
 NO_REPLY_NAME = "no-reply"
+UNVERIFIED_NAME = "Unverified sender"
 LOOP_HEADER = "X-Loop"
 # Per header. It keeps a rewritten header under Postfix's header_size_limit.
 MAX_MAILBOX_COUNT = 100
@@ -43,6 +45,7 @@ REMOVED_KEYS = {
     "dkim-signature",
     "domainkey-signature",
     "received-spf",
+    DMARC_REQUIRED_KEY,
     # A destination that finds its own address here reports a loop.
     "delivered-to",
 }
@@ -58,13 +61,15 @@ LIST_LINK_KEYS = {
 WEB_LINK = re.compile(rb"<\s*https?:[^<>]*>", re.IGNORECASE)
 
 
-def get_author(message: Message, envelope_sender: str) -> Mailbox | None:
-    """DMARC vouches only for a single From address, so any other source is marked."""
+def get_author(message: Message, envelope_sender: str, alias_domain: str) -> Mailbox | None:
+    """Return the author, marked as unverified unless it is the From address that DMARC checked."""
     values = message.get_values("from")
     if len(values) == 1 and (authors := parse_mailboxes(values[0])):
-        return authors[0]
+        author = authors[0]
+        is_unverified = has_bypassed_dmarc(message, get_domain(author.address), alias_domain)
+        return Mailbox(UNVERIFIED_NAME, author.address) if is_unverified else author
     address = parse_address(envelope_sender)
-    return Mailbox("Unverified sender", address) if address else None
+    return Mailbox(UNVERIFIED_NAME, address) if address else None
 
 
 def get_recipients(message: Message) -> dict[str, list[Mailbox]]:

@@ -56,7 +56,7 @@ class Forwarder:
         if forward_headers.has_passed_alias(message, alias.address):
             return Outcome.LOOP
 
-        author = forward_headers.get_author(message, sender)
+        author = forward_headers.get_author(message, sender, self._domain)
         recipients = forward_headers.get_recipients(message)
         own_addresses = (alias.address, alias.destination.lower())
         correspondents = [

@@ -13,13 +13,14 @@ WINDOW_SIZE = 1_000_000
 WINDOW_OVERLAP = 10_000
 
 HTML_TAG = re.compile(r"<[^<>]*>")
+NON_ASCII_RUN = r"[^\x00-\x7f]+"
 PERCENT_ESCAPE = re.compile(r"%([0-9A-Fa-f]{2})")
 
 
 def contains_address(
     message: Message, addresses: Collection[str], correspondents: Collection[str]
 ) -> bool:
-    """Return whether `message` contains one of the lower-case ASCII `addresses`.
+    """Return whether `message` contains one of the lower-case `addresses`.
 
     An occurrence inside a longer address of `correspondents`, such as ann@host inside
     joann@host, does not count.
@@ -29,6 +30,7 @@ def contains_address(
         for correspondent in map(str.lower, correspondents)
         if correspondent not in addresses and any(entry in correspondent for entry in addresses)
     ]
+    patterns = [build_address_pattern(address) for address in addresses]
     base64_forms = [form for address in addresses for form in build_base64_forms(address)]
     for window in split_into_windows(message):
         if any(form in window for form in base64_forms):
@@ -36,9 +38,14 @@ def contains_address(
         for text in build_readings(window):
             for longer_address in longer_addresses:
                 text = text.replace(longer_address, " ")
-            if any(address in text for address in addresses):
+            if any(pattern.search(text) for pattern in patterns):
                 return True
     return False
+
+
+def build_address_pattern(address: str) -> re.Pattern[str]:
+    """Let any non-ASCII characters match those of `address`, whose bytes depend on the charset."""
+    return re.compile(NON_ASCII_RUN.join(map(re.escape, re.split(NON_ASCII_RUN, address))))
 
 
 def split_into_windows(message: Message) -> Iterator[str]:
