@@ -55,6 +55,7 @@ async def test_add_normalizes_case_and_spaces(run_locations, session):
     ("option", "value"),
     [
         ("--country", "France"),
+        ("--country", "UK"),
         ("--city", " "),
         ("--hostname", "https://paris.vpn.example"),
         ("--exit-address", "203.0.113.0/24"),

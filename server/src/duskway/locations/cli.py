@@ -24,7 +24,7 @@ RANK_OPTION = typer.Option(help="Free users are offered the free location with t
 
 INPUT_RULES = {
     "id": "ID must consist of letters, digits and hyphens, such as ca-toronto",
-    "country_code": "--country must be a two-letter ISO 3166-1 code, such as CA",
+    "country_code": "--country must be a two-letter ISO 3166-1 code, such as CA or GB",
     "city": "--city must be one line of at most 60 characters",
     "hostname": "--hostname must be a DNS name with no final dot, such as vpn.example.com",
     "exit_addresses": "--exit-address must be one IPv4 or IPv6 address",

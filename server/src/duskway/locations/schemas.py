@@ -1,6 +1,7 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, Field, StringConstraints
+import pycountry
+from pydantic import AfterValidator, AfterValidator, BaseModel, Field, StringConstraints
 
 from duskway.dependencies import IpAddress, parse_address
 from duskway.locations.models import Region
@@ -17,6 +18,12 @@ LocationId = Annotated[
     ),
 ]
 ExitAddress = Annotated[IpAddress, AfterValidator(lambda address: parse_address(str(address)))]
+
+
+def validate_country_code(country_code: str) -> str:
+    if pycountry.countries.get(alpha_2=country_code) is None:
+        raise ValueError(f"{country_code} is not an assigned ISO 3166-1 alpha-2 code")
+    return country_code
 
 
 class ServerLocation(ApiModel):
@@ -36,7 +43,9 @@ class LocationDetails(BaseModel):
 
     id: LocationId
     country_code: Annotated[
-        str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z]{2}$")
+        str,
+        StringConstraints(strip_whitespace=True, to_upper=True),
+        AfterValidator(validate_country_code),
     ]
     city: Annotated[
         str, StringConstraints(strip_whitespace=True, max_length=60, pattern=r"^\P{Cc}+$")
