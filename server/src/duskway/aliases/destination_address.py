@@ -9,9 +9,12 @@ from email_validator import EmailNotValidError, validate_email
 from duskway.errors import ApiError
 
 # A separator after an "@" in the name means a list of addresses, which is left to fail validation.
-BRACKETED_ADDRESS = re.compile(r"[^<>@]*(?:@[^<>@,;]*)?<([^<>]*)>")
+# Outlook writes `Name [mailto:address]` above a quoted message.
+BRACKETED_ADDRESS = re.compile(r"[^<>@]*(?:@[^<>@,;]*)?[<\[]([^<>]*)[>\]]")
+# An apostrophe can start a valid address, so it is removed only as part of a pair.
+SINGLE_QUOTED_ADDRESS = re.compile("['\u2018](.*)['\u2019]")
 MAILTO_LINK = re.compile(r"mailto:([^?]*)(?:\?.*)?", re.IGNORECASE)
-SURROUNDING_PUNCTUATION = '.,;"“”«»()'
+SURROUNDING_PUNCTUATION = '.,;"“”«»()。、「」'
 
 
 def parse_destination(text: str, alias_domain: str) -> str:
@@ -33,8 +36,9 @@ def extract_address(text: str) -> str:
     characters = unicodedata.normalize("NFKC", text)
     address = "".join(char for char in characters if unicodedata.category(char) != "Cf")
     address = address.strip().strip(SURROUNDING_PUNCTUATION)
-    if match := BRACKETED_ADDRESS.fullmatch(address):
-        address = match[1].strip()
+    for pattern in (BRACKETED_ADDRESS, SINGLE_QUOTED_ADDRESS):
+        if match := pattern.fullmatch(address):
+            address = match[1].strip()
     if match := MAILTO_LINK.fullmatch(address):
         address = unquote(match[1])
     # Phone keyboards add a space after a suggested word.
