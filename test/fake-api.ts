@@ -23,7 +23,7 @@ export function respondWithError(status: number, code: string): Response {
 export const respondWithPortalPage: Handler = () => new Response('<html>Sign in to Wi-Fi</html>');
 export const neverRespond: Handler = () => new Promise(() => {});
 
-export function getExitAddress(location: ServerLocation): string {
+function getExitAddress(location: ServerLocation): string {
   return `203.0.113.${LOCATIONS.findIndex(({ id }) => id === location.id) + 1}`;
 }
 

@@ -65,7 +65,7 @@ export class FakeVpnService implements VpnService {
       throw new VpnError('permissionDenied');
     }
     this.profile = profile;
-    this.update({ profile: 'installed' });
+    this.updateStatus({ profile: 'installed' });
     this.scheduleResumption(profile);
     this.applyRules();
   }
@@ -78,13 +78,13 @@ export class FakeVpnService implements VpnService {
     if (this.failsOperations || this.status.profile !== 'installed' || !this.profile?.endpoint) {
       throw new VpnError('failed');
     }
-    this.update({ failure: null });
+    this.updateStatus({ failure: null });
     if (this.status.tunnel === 'disconnected') this.startHandshake('connecting');
   }
 
   async disconnect(): Promise<void> {
     if (this.status.tunnel === 'disconnected') return;
-    this.update({ tunnel: 'disconnecting' });
+    this.updateStatus({ tunnel: 'disconnecting' });
     this.endTunnel(null, 0);
   }
 
@@ -111,13 +111,13 @@ export class FakeVpnService implements VpnService {
     clearTimeout(this.tunnelTimer);
     clearTimeout(this.resumptionTimer);
     if (profile !== 'displaced') this.profile = null;
-    this.update({ ...DOWN, profile, failure: null });
+    this.updateStatus({ ...DOWN, profile, failure: null });
   }
 
   /** Android's "Block connections without VPN". */
   setLockdown(isEnabled: boolean): void {
     this.isLockdownEnabled = isEnabled;
-    this.update({});
+    this.updateStatus({});
   }
 
   /** Where a request from the device goes now. */
@@ -135,7 +135,7 @@ export class FakeVpnService implements VpnService {
     return connectOn === 'everyNetwork';
   }
 
-  private update(changes: Partial<VpnStatus>): void {
+  private updateStatus(changes: Partial<VpnStatus>): void {
     const isBlockingEnforced = this.needsSystemLockdown
       ? this.isLockdownEnabled
       : this.doRulesMatch(changes.profile) && Boolean(this.profile?.rules.blockOutsideTunnel);
@@ -160,7 +160,7 @@ export class FakeVpnService implements VpnService {
     if (!endpoint || this.network.state.type === 'none') return this.endTunnel('unreachable');
     this.dialledEndpoints.push(endpoint);
     this.setTunnelTimer(HANDSHAKE_MS, () => this.finishHandshake(endpoint));
-    this.update({ tunnel, hostname: endpoint.hostname });
+    this.updateStatus({ tunnel, hostname: endpoint.hostname });
   }
 
   private finishHandshake(endpoint: VpnEndpoint): void {
@@ -170,17 +170,17 @@ export class FakeVpnService implements VpnService {
       return this.setTunnelTimer(RETRANSMISSION_TIMEOUT_MS, () => this.endTunnel('unreachable'));
     }
     const connectedAt = this.status.connectedAt ?? Date.now();
-    this.update({ tunnel: 'connected', connectedAt, failure: null });
+    this.updateStatus({ tunnel: 'connected', connectedAt, failure: null });
   }
 
   private endTunnel(failure: VpnStatus['failure'], retryDelayMs = ON_DEMAND_RETRY_MS): void {
     this.setTunnelTimer(retryDelayMs, () => this.applyRules());
-    this.update({ ...DOWN, failure });
+    this.updateStatus({ ...DOWN, failure });
   }
 
   private handleNetworkChange(): void {
     if (this.status.tunnel === 'disconnected') {
-      this.update({});
+      this.updateStatus({});
       this.applyRules();
     } else {
       this.startHandshake(this.status.connectedAt === null ? 'connecting' : 'reconnecting');

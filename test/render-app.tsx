@@ -40,6 +40,10 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
   await elapse();
 }
 
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
 export function getConnectButton() {
   return screen.getByTestId('connect-button');
 }

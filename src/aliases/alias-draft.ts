@@ -1,9 +1,9 @@
-import { object, string } from 'decoders';
+import { string } from 'decoders';
 
 export const MAX_LABEL_LENGTH = 40;
 const MAX_DESTINATION_LENGTH = 512;
 
-/** Loose, because the server extracts the address from pasted forms and has the last word. */
+/** Permissive, because the server extracts the address from pasted text and validates it. */
 const ADDRESS_PATTERN = /\S\s*(@|%40)\s*[^\s@]+[.。][^\s@]/;
 
 /** Counts code points, as the server does. */
@@ -29,13 +29,13 @@ const labelDecoder = string
   .transform((text) => text.trim())
   .refine((text) => getLabelLength(text) <= MAX_LABEL_LENGTH, 'labelTooLong');
 
-const draftDecoder = object({ destination: destinationDecoder, label: labelDecoder });
-
-/** `draft` is null unless `errors` is empty. */
+/** `draft` is null if any field has an error. */
 export function parseDraft(input: AliasDraft): { draft: AliasDraft | null; errors: DraftErrors } {
-  const { value, error } = draftDecoder.decode(input);
-  if (value) return { draft: value, errors: {} };
-  const fields = error.type === 'object' ? [...error.fields] : [];
-  const entries = fields.filter(([, { text }]) => text).map(([name, { text }]) => [name, text]);
-  return { draft: null, errors: Object.fromEntries(entries) };
+  const destination = destinationDecoder.decode(input.destination);
+  const label = labelDecoder.decode(input.label);
+  if (destination.ok && label.ok) {
+    return { draft: { destination: destination.value, label: label.value }, errors: {} };
+  }
+  const errors = { destination: destination.error?.text, label: label.error?.text };
+  return { draft: null, errors: errors as DraftErrors };
 }

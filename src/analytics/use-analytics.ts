@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useRuntime } from '../runtime-context';
 
-/** Counts the events that only the router knows. The root layout calls it. */
+/** Counts the events that only the router knows. */
 export function useScreenViewCounts(): void {
   const { analytics } = useRuntime();
   const pathname = usePathname();

@@ -38,8 +38,8 @@ function getSocketInputs({ identityStore, connection, network, preferences }: Ru
 }
 
 /**
- * Refetches what the server reports as changed, in the foreground only. A socket dies silently
- * when the tunnel or the network changes, so it is replaced then. Returns the functions that
+ * Refetches what the server reports as changed, in the foreground only. A change of tunnel or
+ * network breaks a socket without a close event, so it is replaced then. Returns the functions that
  * unsubscribe.
  */
 export function watchServerEvents(runtime: Runtime): (() => void)[] {

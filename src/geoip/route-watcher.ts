@@ -4,7 +4,7 @@ import type { ConnectionController } from '../vpn/connection-controller';
 import { getGeoIpQuery } from './geoip-query';
 import { isRouteSettled } from './protection';
 
-export const LOOKUP_DELAY_MS = 3_000;
+const LOOKUP_DELAY_MS = 3_000;
 
 /** Looks the address up if the route is settled and the last result is stale. */
 export function refreshGeoIp({ api, queryClient }: AppStores, { store }: ConnectionController) {

@@ -12,7 +12,8 @@ const EUROPE = `
   AE AM AZ BH DZ EG GE IL IQ JO KW LB LY MA OM PS QA SA SY TN TR`;
 
 export function getNearestRegion(countryCode: string): Region {
-  const isIn = (countryCodes: string) => countryCodes.trim().split(/\s+/).includes(countryCode);
-  if (isIn(NORTH_AMERICA)) return 'NA';
-  return isIn(EUROPE) ? 'EU' : 'OTHER';
+  const isListedIn = (countryCodes: string) =>
+    countryCodes.trim().split(/\s+/).includes(countryCode);
+  if (isListedIn(NORTH_AMERICA)) return 'NA';
+  return isListedIn(EUROPE) ? 'EU' : 'OTHER';
 }

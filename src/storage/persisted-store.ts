@@ -11,7 +11,7 @@ type PersistedStoreOptions<State> = {
   /** AsyncStorage or the keychain. */
   storage: SecureStorage;
   key: string;
-  /** An object decoder with a fallback for each field, so that one corrupt field spares the rest. */
+  /** An object decoder with a fallback for each field, so that a corrupt field resets no other. */
   decoder: Decoder<State>;
 };
 

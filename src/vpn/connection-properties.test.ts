@@ -16,6 +16,7 @@ const NEUTRAL_STEPS: Record<string, Step> = {
   joinCafe: (device) => device.network.setState(createWifi('Cafe')),
   dropTunnel: ({ vpn }) => vpn.dropTunnel(),
   dropPackets: ({ vpn }) => (vpn.getGatewayResponse = () => 'drop'),
+  acceptEveryone: ({ vpn }) => (vpn.getGatewayResponse = () => 'accept'),
   restoreGateway: ({ vpn, api }) => (vpn.getGatewayResponse = (end) => api.authenticate(end)),
   revokeCredentials: ({ api }) => api.expiryByUsername.clear(),
   deleteDevice: ({ api }) => api.tokensByDeviceId.clear(),
@@ -87,6 +88,19 @@ async function isKillSwitchLiftedBy(sequence: [string, number | null][]): Promis
   return wasLifted;
 }
 
+function assertAfterAnySequence(assertDevice: (device: TestDevice) => Promise<void>) {
+  const platforms = fc.constantFrom('ios', 'android');
+  return fc.assert(
+    fc.asyncProperty(platforms, generateSequences(STEPS), async (platform, sequence) => {
+      const device = await createDevice(platform);
+      await runSequence(device, sequence);
+      await assertDevice(device);
+      device.quit();
+    }),
+    PARAMETERS,
+  );
+}
+
 it('lifts the kill switch for no sequence of events without a user action', () =>
   fc.assert(
     fc.asyncProperty(generateSequences(NEUTRAL_STEPS), async (sequence) => {
@@ -100,59 +114,39 @@ it.each(['disconnect', 'pause', 'toggleKillSwitch'])('detects the lift by %s', a
 });
 
 it('reaches Disconnected with open traffic after any sequence and Disconnect', () =>
-  fc.assert(
-    fc.asyncProperty(
-      fc.constantFrom('ios', 'android'),
-      generateSequences(STEPS),
-      async (platform, sequence) => {
-        const device = await createDevice(platform);
-        await runSequence(device, sequence);
-        device.vpn.failsOperations = false;
+  assertAfterAnySequence(async (device) => {
+    device.vpn.failsOperations = false;
 
-        if (device.actions.disconnect().type === 'askAutoConnectChoice') {
-          device.actions.turnOffAutoConnectAndDisconnect();
-        }
-        await advanceTime();
-        expect(device.connection.status).toBe('disconnected');
-        await advanceTime(600_000);
+    if (device.actions.disconnect().type === 'askAutoConnectChoice') {
+      device.actions.turnOffAutoConnectAndDisconnect();
+    }
+    await advanceTime();
+    expect(device.connection.status).toBe('disconnected');
+    await advanceTime(600_000);
 
-        expect(device.statusHistory.at(-1)).toBe('disconnected');
-        expect(device.vpn.status).toMatchObject({
-          tunnel: 'disconnected',
-          isBlockingEnforced: false,
-        });
-        device.quit();
-      },
-    ),
-    PARAMETERS,
-  ));
+    expect(device.statusHistory.at(-1)).toBe('disconnected');
+    expect(device.vpn.status).toMatchObject({
+      tunnel: 'disconnected',
+      isBlockingEnforced: false,
+    });
+  }));
 
 it('settles on a status that agrees with the system after any sequence', () =>
-  fc.assert(
-    fc.asyncProperty(
-      fc.constantFrom('ios', 'android'),
-      generateSequences(STEPS),
-      async (platform, sequence) => {
-        const device = await createDevice(platform);
-        await runSequence(device, sequence);
-        await advanceTime();
-        device.vpn.failsOperations = false;
-        device.actions.applySettings();
+  assertAfterAnySequence(async (device) => {
+    await advanceTime();
+    device.vpn.failsOperations = false;
+    device.actions.applySettings();
 
-        await advanceTime(600_000);
+    await advanceTime(600_000);
 
-        const { status, location, isLocationLocked } = device.connection;
-        const route = device.vpn.getRoute();
-        const isOffline = device.network.state === OFFLINE;
-        if (isLocationLocked) {
-          expect(status).toBe('error');
-        } else if (route.via === 'tunnel') {
-          expect([status, location.hostname]).toEqual(['connected', route.hostname]);
-        } else {
-          expect(['disconnected', 'error', isOffline && 'reconnecting']).toContain(status);
-        }
-        device.quit();
-      },
-    ),
-    PARAMETERS,
-  ));
+    const { status, location, isLocationLocked } = device.connection;
+    const route = device.vpn.getRoute();
+    const isOffline = device.network.state === OFFLINE;
+    if (isLocationLocked) {
+      expect(status).toBe('error');
+    } else if (route.via === 'tunnel') {
+      expect([status, location.hostname]).toEqual(['connected', route.hostname]);
+    } else {
+      expect(['disconnected', 'error', isOffline && 'reconnecting']).toContain(status);
+    }
+  }));

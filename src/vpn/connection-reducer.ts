@@ -87,7 +87,7 @@ function handleStatusReport(
 
 function handleNetworkChange(state: ConnectionState, context: ConnectionContext): Transition {
   if (!hasSession(state) || state.renewal === 'pending') return withEffects(state);
-  // Another network cannot cure these errors.
+  // These errors do not depend on the network.
   if (state.error === 'authentication' || state.error === 'subscriptionLapsed') {
     return withEffects(state);
   }
@@ -123,7 +123,10 @@ function handleLocationChange(
   location: ServerLocation,
   context: ConnectionContext,
 ): Transition {
-  const needsRestart = location.hostname !== (state.system.hostname ?? state.location?.hostname);
+  // During a switch, the system's last report still names the previous gateway.
+  const dialledHostname =
+    state.status === 'connected' ? state.system.hostname : state.location?.hostname;
+  const needsRestart = location.hostname !== dialledHostname;
   const isLocationLocked = state.isLocationLocked && location.id === state.location?.id;
   return applyChange({ ...state, location, isLocationLocked }, needsRestart, context);
 }

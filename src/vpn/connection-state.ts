@@ -50,7 +50,7 @@ export type ConnectionState = SavedConnection & {
   renewal: 'available' | 'pending' | 'used';
   /** The user agreed to expose traffic until the credential is renewed. */
   isKillSwitchLifted: boolean;
-  /** The session's location needs a subscription that the user no longer has. */
+  /** The session's location needs a subscription that has lapsed. `status` is then `error`. */
   isLocationLocked: boolean;
   /** The last profile operation failed, so the system may hold earlier settings. */
   isProfileOutdated: boolean;

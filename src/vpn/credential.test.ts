@@ -73,7 +73,7 @@ describe('renewal during a connect', () => {
 });
 
 describe('renewal blocked by the kill switch', () => {
-  async function createStrandedDevice() {
+  async function createBlockedDevice() {
     const device = await createConnectedDevice();
     device.api.expiryByUsername.clear();
     device.vpn.dropTunnel();
@@ -82,14 +82,14 @@ describe('renewal blocked by the kill switch', () => {
   }
 
   it('keeps the kill switch and reports the cause', async () => {
-    const device = await createStrandedDevice();
+    const device = await createBlockedDevice();
 
     expect(device.connection.error).toBe('renewalBlocked');
     expect(device.vpn.status.isBlockingEnforced).toBe(true);
   });
 
   it('renews and reconnects under the kill switch once the user agrees to lift it', async () => {
-    const device = await createStrandedDevice();
+    const device = await createBlockedDevice();
 
     device.actions.renewWithoutKillSwitch();
     await advanceTime(5_000);
@@ -98,7 +98,7 @@ describe('renewal blocked by the kill switch', () => {
   });
 
   it('restores the kill switch when the renewal still fails', async () => {
-    const device = await createStrandedDevice();
+    const device = await createBlockedDevice();
     device.api.interceptor = neverRespond;
 
     device.actions.renewWithoutKillSwitch();
@@ -109,7 +109,7 @@ describe('renewal blocked by the kill switch', () => {
   });
 
   it('restores the kill switch at launch when the app was closed during the renewal', async () => {
-    const device = await createStrandedDevice();
+    const device = await createBlockedDevice();
     device.api.interceptor = neverRespond;
     device.actions.renewWithoutKillSwitch();
     await advanceTime();

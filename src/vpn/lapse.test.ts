@@ -93,11 +93,12 @@ describe('a lapse', () => {
 
   it('is named as the cause after a known end date while the kill switch blocks the API', async () => {
     const device = await createConnectedDevice(ON_PREMIUM);
-    const cancelled = { ...device.api.getEntitlement(), willRenew: false };
+    const expiresAt = new Date(Date.now() + millisecondsInDay).toISOString();
+    const cancelled = { ...device.api.getEntitlement(), expiresAt, willRenew: false };
     device.runtime.queryClient.setQueryData(['entitlement'], cancelled);
     await advanceTime(1_000);
     device.quit();
-    jest.setSystemTime(Date.parse(cancelled.expiresAt));
+    jest.setSystemTime(Date.parse(expiresAt));
     device.api.isSubscribed = false;
     device.vpn.dropTunnel();
 

@@ -54,6 +54,20 @@ describe('switching', () => {
     expect(device.vpn.dialledEndpoints).toMatchObject([{ hostname: NEW_YORK.hostname }]);
   });
 
+  it('returns to the previous location when the new one leaves the list during the switch', async () => {
+    const device = await createConnectedDevice();
+    const disconnect = device.vpn.disconnect.bind(device.vpn);
+    jest.spyOn(device.vpn, 'disconnect').mockImplementationOnce(() => {
+      device.runtime.queryClient.setQueryData(['locations'], [TORONTO]);
+      return disconnect();
+    });
+
+    device.actions.selectLocation(FRANKFURT.id);
+    await advanceTime(HANDSHAKE_MS);
+
+    expect(device.vpn.getRoute()).toEqual({ via: 'tunnel', hostname: TORONTO.hostname });
+  });
+
   it('moves to the suggested location when its own leaves the list', async () => {
     const device = await createConnectedDevice({ preferences: { selectedServerId: FRANKFURT.id } });
     device.api.locations = LOCATIONS.filter((location) => location !== FRANKFURT);

@@ -36,7 +36,7 @@ test('check 8: Create alias', async ({ subscriberPage: page, api }) => {
     .toMatch(/Mail delivered to shopper@inbox\.example\n.*\n.*\n +Subject: Order 8 has shipped/);
 });
 
-test('check 9: Alias validation and limit', async ({
+test('check 9: Alias validation and limit, at 10 aliases', async ({
   subscriberPage: page,
   api,
   request,
@@ -48,15 +48,20 @@ test('check 9: Alias validation and limit', async ({
   await openAliases(page);
   await expect(page.getByText('10 of 10 aliases')).toBeVisible();
 
-  await submitNewAlias(page, 'inbox.example', 'Eleventh');
-  await expect(page.getByText(/^Enter a valid e-mail address/)).toBeVisible();
-
-  await page.getByRole('textbox', { name: 'Forward to' }).fill(DESTINATION);
   const refusal = page.waitForResponse((response) => response.status() === 409);
-  await getButton(page, 'Create alias').click();
+  await submitNewAlias(page, DESTINATION, 'Eleventh');
   await refusal;
+
   await expect(page.getByText('Alias limit reached')).toBeVisible();
   expect(await server.listAliases()).toHaveLength(10);
+});
+
+test('check 9: Alias validation and limit, without "@"', async ({ subscriberPage: page }) => {
+  await openAliases(page);
+
+  await submitNewAlias(page, 'inbox.example', 'Shops');
+
+  await expect(page.getByText(/^Enter a valid e-mail address/)).toBeVisible();
 });
 
 test('check 10: Delete alias', async ({ subscriberPage: page, api, request }) => {

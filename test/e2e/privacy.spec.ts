@@ -156,12 +156,9 @@ for (const [keepAliases, expectedText] of [
     request,
   }) => {
     await (await createAliasClient(page, request, api.url)).createAlias('Shops');
-    const storeAccount = await page.evaluate(() => duskway.billing.account);
 
     await deleteMyData(page, { keepAliases });
     await completeOnboarding(page);
-    // completeOnboarding reloads the page, which empties the fake store.
-    await page.evaluate((account) => (duskway.billing.account = account), storeAccount);
     await restorePurchasesAndOpenAliases(page);
 
     await expect(page.getByText(expectedText)).toBeVisible();

@@ -88,6 +88,20 @@ it('moves to a free location after a lapse, when the user chooses so', async () 
   expectText('Toronto');
 });
 
+it('does not show Connected after a refund, although the gateway still accepts', async () => {
+  const preferences = { selectedServerId: PARIS.id };
+  const device = await createConnectedDevice({ platform, preferences, isSubscribed: true });
+  device.vpn.getGatewayResponse = () => 'accept';
+  device.api.isSubscribed = false;
+
+  await relaunchApp(device);
+  await elapse(HANDSHAKE_MS);
+
+  expect(device.vpn.status.tunnel).toBe('connected');
+  expectStatus('Error');
+  expectText('Your Plus plan has ended');
+});
+
 it('trusts the network and disconnects when auto-connect would reconnect', async () => {
   const preferences = { autoConnectUntrusted: true };
   await renderApp(
@@ -102,7 +116,7 @@ it('trusts the network and disconnects when auto-connect would reconnect', async
 });
 
 describe('when the iOS kill switch blocks a renewal', () => {
-  async function renderStrandedDevice() {
+  async function renderBlockedDevice() {
     const device = await createConnectedDevice({ platform: 'ios' });
     jest.setSystemTime(Date.now() + 181 * millisecondsInDay);
     await renderApp(device);
@@ -112,7 +126,7 @@ describe('when the iOS kill switch blocks a renewal', () => {
   }
 
   it('renews after the user confirms', async () => {
-    await renderStrandedDevice();
+    await renderBlockedDevice();
 
     await press('Renew now');
     await elapse(5_000);
@@ -121,7 +135,7 @@ describe('when the iOS kill switch blocks a renewal', () => {
   });
 
   it('keeps blocking when the user cancels', async () => {
-    const device = await renderStrandedDevice();
+    const device = await renderBlockedDevice();
     device.askConfirmation.mockResolvedValue(false);
 
     await press('Renew now');
