@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 
 import { neverRespond, respondWithJson, respondWithPortalPage } from '../test/fake-api';
 import { OFFLINE } from '../test/fake-services';
@@ -75,6 +76,23 @@ describe('launch', () => {
 
     expect(await dumpStorage(device)).not.toContain(password);
   });
+});
+
+it.each([
+  ['background', 1],
+  ['inactive', 0],
+])('returning from %s makes %i requests for a stale list', async (appState, expectedCount) => {
+  const device = await createOnboardedDevice();
+  const [, reportAppState] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  reportAppState('active');
+  await advanceTime(61_000);
+  device.api.requests.length = 0;
+
+  reportAppState(appState);
+  reportAppState('active');
+  await advanceTime();
+
+  expect(device.api.countRequests('GET /servers')).toBe(expectedCount);
 });
 
 describe.each([

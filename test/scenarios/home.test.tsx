@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { neverRespond, respondWithJson } from '../fake-api';
 import { createWifi, OFFLINE } from '../fake-services';
@@ -28,6 +28,21 @@ it('renders from the cache while no request is answered', async () => {
   await relaunchApp(device);
 
   expectText('Canada · Suggested');
+});
+
+it('announces each status of a connect to the screen reader', async () => {
+  await renderApp(await createOnboardedDevice({ platform }));
+  const announce = jest.mocked(
+    platform === 'ios'
+      ? AccessibilityInfo.announceForAccessibilityWithOptions
+      : AccessibilityInfo.announceForAccessibility,
+  );
+  announce.mockClear();
+
+  await pressConnectButton();
+  await elapse(HANDSHAKE_MS);
+
+  expect(announce.mock.calls.map(([message]) => message)).toEqual(['Connecting', 'Connected']);
 });
 
 it('disables Connect without a network', async () => {
