@@ -1,7 +1,7 @@
 from typing import Annotated
 
 import pycountry
-from pydantic import AfterValidator, AfterValidator, BaseModel, Field, StringConstraints
+from pydantic import AfterValidator, BaseModel, Field, StringConstraints
 
 from duskway.dependencies import IpAddress, parse_address
 from duskway.locations.models import Region
