@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { TextButton } from './button';
 import { Icon } from './icon';
-import { useIsLargeText } from './layout';
+import { useIsLargeText, useIsNarrow } from './layout';
 import { Text } from './text';
-import { applyOpacity, colors, radius, sizes, spacing, type Tone } from './theme';
+import { applyOpacity, colors, iconSizes, radius, sizes, spacing, type Tone } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 export type NoticeProps = {
@@ -19,16 +19,17 @@ export type NoticeProps = {
 /** An inline banner: what happened, and the next steps. */
 export function Notice({ icon, tone, title, message, actions = [] }: NoticeProps) {
   useAnnouncement(title);
+  const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.notice, { borderColor: applyOpacity(colors[tone], 'outline') }]}>
-      {!isLargeText && (
-        <View style={styles.icon}>
-          <Icon glyph={icon} tone={tone} size="sm" />
-        </View>
-      )}
-      <View style={styles.content}>
-        <Text variant="label">{title}</Text>
+      <View style={styles.header}>
+        {!isLargeText && <Icon glyph={icon} tone={tone} size="sm" />}
+        <Text variant="label" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <View style={!isNarrow && !isLargeText && styles.indented}>
         {message !== undefined && (
           <Text variant="caption" tone="secondary">
             {message}
@@ -48,21 +49,21 @@ export function Notice({ icon, tone, title, message, actions = [] }: NoticeProps
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
-    gap: spacing.md,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.overArtwork,
     borderWidth: sizes.border,
     backgroundColor: colors.surfaceOverArtwork,
   },
-  icon: { paddingTop: sizes.border },
-  content: { flex: 1, gap: spacing.xxs },
+  header: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
+  indented: { paddingStart: iconSizes.sm + spacing.sm },
   // The buttons' touch targets already pad them vertically.
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.screen,
+    columnGap: spacing.lg,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.row,
   },
-  stacked: { flexWrap: 'wrap' },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fullWidthContent: { width: '100%', flexDirection: 'row' },
   texts: { flex: 1, gap: spacing.xxs },

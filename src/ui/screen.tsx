@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -15,7 +14,8 @@ import {
 } from 'react-native';
 
 import { IconButton } from './button';
-import { layout, useScreenPadding } from './layout';
+import { goBack } from './go-back';
+import { layout, useIsNarrow, useScreenPadding } from './layout';
 import { Text } from './text';
 import { colors, maxFontScales, sizes, spacing } from './theme';
 import { ToastHost } from './toast';
@@ -24,7 +24,7 @@ function StackHeader({ title }: { title: string }) {
   const { t } = useTranslation();
   return (
     <>
-      <IconButton icon={ChevronLeft} label={t('back')} onPress={router.back} isDirectional />
+      <IconButton icon={ChevronLeft} label={t('back')} onPress={goBack} isDirectional />
       <Text
         role="heading"
         variant="heading"
@@ -40,12 +40,13 @@ function StackHeader({ title }: { title: string }) {
 
 function SheetHeader({ title }: { title: string }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <>
-      <Text role="heading" variant="sheetTitle" style={styles.sheetTitle}>
+      <Text role="heading" variant={isNarrow ? 'title' : 'sheetTitle'} style={styles.sheetTitle}>
         {title}
       </Text>
-      <IconButton icon={X} label={t('close')} onPress={router.back} />
+      <IconButton icon={X} label={t('close')} onPress={goBack} />
     </>
   );
 }

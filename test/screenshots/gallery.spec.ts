@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
 import { i18n } from '../../src/i18n/i18n';
@@ -41,6 +41,7 @@ async function captureLanguage(app: AppDriver, state: ScreenState, language: Lan
     await page.screenshot({
       path: getScreenshotPath(state.name, language, displayName),
       quality: 92,
+      style: ':focus-visible { outline: none }',
     });
     const defects = await page.evaluate(findLayoutDefects, sizes.touchTarget);
     expect.soft(defects, `layout defects in ${language}-${displayName}`).toEqual([]);
@@ -55,6 +56,7 @@ for (const state of STATES) {
     await state.reach?.(app);
     await state.showMessage?.(app, i18n.getFixedT('en'));
     await app.expectVisible(state.expected);
+    await app.setDisplay(DISPLAYS.phone);
     expect.soft(await findAxeViolations(page), 'axe violations').toEqual([]);
 
     for (const language of SELECTED_LANGUAGES) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isolateLeftToRight } from '../../i18n/direction-marks';
 import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../../ui/text';
-import type { Tone } from '../../ui/theme';
+import { maxFontScales, type Tone } from '../../ui/theme';
 
 type Props = { address: string; tone: Tone; isProminent?: boolean };
 
@@ -13,7 +13,13 @@ export function AliasAddress({ address, tone, isProminent }: Props) {
   return (
     <View style={[styles.address, { direction: 'ltr' }, isProminent && styles.centered]}>
       {address.split(/(?=@)/).map((part) => (
-        <Text key={part} variant={isProminent ? 'heading' : 'body'} tone={tone} style={styles.part}>
+        <Text
+          key={part}
+          variant={isProminent ? 'heading' : 'body'}
+          tone={tone}
+          maxFontSizeMultiplier={maxFontScales.title}
+          style={styles.part}
+        >
           {isolateLeftToRight(part, language)}
         </Text>
       ))}

@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { sizes, spacing } from '../../ui/theme';
 import { AliasCard, AliasCardSkeleton } from './alias-card';
 
-const METER_WIDTH = 3 * sizes.loadBar;
+const METER_WIDTH = 2 * sizes.loadBar;
 
 type NoticeProps = { hasFailed: boolean; onRetry: () => void };
 

@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.accent,
   },
-  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginStart: 'auto' },
   star: { alignItems: 'center', justifyContent: 'center', marginStart: -spacing.md },
 });

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Alias } from '../../aliases/alias';
 import { Button } from '../../ui/button';
+import { goBack } from '../../ui/go-back';
 import { IconDisc } from '../../ui/icon';
 import { Screen, ScreenContent } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -20,13 +20,13 @@ export function CreatedAlias({ alias }: { alias: Alias }) {
 
   async function copyAndClose() {
     await copyAlias(alias);
-    router.back();
+    goBack();
   }
 
   const footer = (
     <>
       <Button icon={Copy} label={t('created.copy')} onPress={copyAndClose} />
-      <Button variant="secondary" label={t('common:done')} onPress={router.back} />
+      <Button variant="secondary" label={t('common:done')} onPress={goBack} />
     </>
   );
   return (

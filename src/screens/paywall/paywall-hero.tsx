@@ -7,17 +7,13 @@ import { getBackdropSource } from '../../components/backdrop-sources';
 import { getCityName } from '../../i18n/place-names';
 import { useLanguage } from '../../i18n/use-language';
 import { useLocations } from '../../locations/use-locations';
-import { layout, useIsCompactHeight, useScreenPadding } from '../../ui/layout';
+import { layout, useIsCompactHeight, useIsLargeText, useScreenPadding } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { applyOpacity, colors, sizes, spacing } from '../../ui/theme';
 import type { PaywallRequest } from './use-paywall-request';
 
-const FADE_COLORS = [
-  applyOpacity(colors.background, 'none'),
-  applyOpacity(colors.background, 'veil'),
-  colors.background,
-] as const;
-
+const VEIL_COLOR = applyOpacity(colors.background, 'veil');
+const FADE_COLORS = [applyOpacity(colors.background, 'none'), VEIL_COLOR] as const;
 const STATUS_BAR_SCRIM_COLORS = [
   applyOpacity(colors.background, 'outline'),
   applyOpacity(colors.background, 'none'),
@@ -30,6 +26,8 @@ export function PaywallHero({ reason, location }: PaywallRequest) {
   const { selected } = useLocations();
   const padding = useScreenPadding(true);
   const variant = useIsCompactHeight() ? 'sheetTitle' : 'display';
+  // A title of regular size fits beside the close button.
+  const mayOverlapHeader = !useIsLargeText();
 
   return (
     <View style={[styles.hero, { paddingTop: padding.top }]}>
@@ -43,7 +41,11 @@ export function PaywallHero({ reason, location }: PaywallRequest) {
         colors={STATUS_BAR_SCRIM_COLORS}
         style={[styles.statusBarScrim, { height: padding.top + sizes.touchTarget }]}
       />
-      <LinearGradient colors={FADE_COLORS} locations={[0, 0.5, 1]} style={styles.fade}>
+      <LinearGradient
+        colors={FADE_COLORS}
+        style={[styles.fade, mayOverlapHeader && styles.overlapping]}
+      />
+      <LinearGradient colors={[VEIL_COLOR, colors.background]}>
         <View style={[layout.column, styles.texts]}>
           <Text role="heading" variant={variant}>
             <Trans
@@ -64,7 +66,7 @@ export function PaywallHero({ reason, location }: PaywallRequest) {
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: 'flex-end' },
   statusBarScrim: { position: 'absolute', top: 0, width: '100%' },
-  // The padding keeps the title below the close button.
-  fade: { paddingTop: sizes.row },
+  fade: { height: sizes.row },
+  overlapping: { marginTop: -sizes.touchTarget },
   texts: { gap: spacing.xxs },
 });

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/button';
+import { goBack } from '../../ui/go-back';
 import { layout, useIsCompactHeight, useIsLargeText, useScreenPadding } from '../../ui/layout';
 import { spacing } from '../../ui/theme';
 import { BenefitList } from './benefit-list';
@@ -13,6 +12,7 @@ import { PaywallHero } from './paywall-hero';
 import { PlanPicker } from './plan-picker';
 import { StoreUnreachable } from './store-unreachable';
 import { useCheckout } from './use-checkout';
+import { useKillSwitchHint } from './use-kill-switch-hint';
 import { usePaywallRequest } from './use-paywall-request';
 import { useResumeWhenEntitled } from './use-resume-when-entitled';
 
@@ -21,34 +21,27 @@ export function PaywallScreen() {
   const request = usePaywallRequest();
   const checkout = useCheckout();
   const padding = useScreenPadding(true);
-  const gap = useIsCompactHeight() ? spacing.md : spacing.screen;
+  const isCompact = useIsCompactHeight();
+  const gap = isCompact ? spacing.md : spacing.screen;
+  const hasNotice = useKillSwitchHint() || (checkout.outcome && checkout.outcome !== 'cancelled');
+  // On a small phone, a notice takes the height of the benefits.
+  const areBenefitsHidden = isCompact && hasNotice;
   // With large text, a fixed footer would leave no room for the plans.
   const isFooterFixed = !useIsLargeText();
-  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   useResumeWhenEntitled(request);
-
-  /** On a small phone, a notice in the footer takes the height in which the plans were. */
-  function revealPlans() {
-    if (checkout.outcome) scrollView.current?.scrollToEnd();
-  }
 
   const footer = <PaywallFooter checkout={checkout} />;
   return (
     <View style={layout.screen}>
       <View style={[styles.close, { top: padding.top }]}>
-        <IconButton icon={X} label={t('close')} onPress={router.back} />
+        <IconButton icon={X} label={t('close')} onPress={goBack} />
       </View>
-      <ScrollView
-        ref={scrollView}
-        bounces={false}
-        contentContainerStyle={styles.content}
-        onLayout={revealPlans}
-      >
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {checkout.selectedPlan || checkout.isLoading ? (
           <>
             <PaywallHero {...request} />
             <View style={[layout.column, { gap, paddingTop: gap }]}>
-              <BenefitList />
+              {!areBenefitsHidden && <BenefitList />}
               <PlanPicker checkout={checkout} />
             </View>
           </>

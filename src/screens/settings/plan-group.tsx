@@ -28,7 +28,11 @@ function PlanRow() {
     enabled: false,
     select: (entitlement) => getPlanStatus(entitlement, isEntitled, Date.now()),
   });
-  const actionLabel = t(isEntitled ? 'status.manage' : 'status.upgrade');
+  const action = (
+    <Text variant="label" tone="accent">
+      {t(isEntitled ? 'status.manage' : 'status.upgrade')}
+    </Text>
+  );
 
   function openStorePage() {
     services.billing
@@ -43,14 +47,8 @@ function PlanRow() {
       }
       title={t(isEntitled ? 'status.plusPlan' : 'status.freePlan')}
       subtitle={t(`status.${status?.kind ?? 'free'}`, { date: status?.date })}
-      value={isLargeText ? actionLabel : undefined}
-      trailing={
-        !isLargeText && (
-          <Text variant="label" tone="accent">
-            {actionLabel}
-          </Text>
-        )
-      }
+      detail={isLargeText && action}
+      trailing={!isLargeText && action}
       onPress={isEntitled ? openStorePage : () => router.navigate('/paywall?reason=upgrade')}
     />
   );

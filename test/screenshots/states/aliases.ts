@@ -61,6 +61,12 @@ export const ALIAS_STATES: ScreenState[] = [
   },
   {
     ...list,
+    name: 'aliases-offline-first-load',
+    prepareDevice: ({ network }) => (network.state = { type: 'none', ssid: null }),
+    expected: 'Go online to see or change them',
+  },
+  {
+    ...list,
     name: 'aliases-delete-dialog',
     showMessage: async (app, t) => {
       await app.press(t('aliases:card.actions', { name: 'Shops' }));
@@ -91,6 +97,13 @@ export const ALIAS_STATES: ScreenState[] = [
   },
   {
     ...form,
+    name: 'new-alias-rate-limited',
+    prepareBackend: (backend) => backend.failRoute('POST /aliases', 429, 'rate_limited'),
+    reach: submitForm,
+    expected: 'Too many attempts',
+  },
+  {
+    ...form,
     name: 'new-alias-timeout',
     prepareBackend: (backend) => backend.stallRoute('POST /aliases'),
     reach: async (app) => {
@@ -100,12 +113,9 @@ export const ALIAS_STATES: ScreenState[] = [
     expected: 'The request timed out',
   },
   {
-    ...list,
+    ...form,
     name: 'new-alias-discard-dialog',
-    reach: async (app) => {
-      await app.press('New alias');
-      await fillForm(app);
-    },
+    reach: fillForm,
     showMessage: (app, t) => app.press(t('close')),
     expected: 'Discard this alias?',
   },

@@ -8,6 +8,11 @@ function subscribe(app: AppDriver) {
   return app.press('Subscribe');
 }
 
+async function renewAfterLapse(app: AppDriver) {
+  await endSubscriptionWhileConnected(app);
+  await app.press('Renew');
+}
+
 export const PAYWALL_STATES: ScreenState[] = [
   {
     name: 'paywall',
@@ -56,6 +61,28 @@ export const PAYWALL_STATES: ScreenState[] = [
     expected: 'Paid, but not active yet',
   },
   {
+    name: 'paywall-receipt-refused',
+    path,
+    prepareBackend: (backend) => backend.failRoute('POST /entitlement', 422, 'invalid_receipt'),
+    reach: subscribe,
+    expected: "We couldn't verify this purchase",
+  },
+  {
+    name: 'paywall-expired',
+    path,
+    prepareBackend: ({ api }) =>
+      (api.handlers['POST /entitlement'] = api.handlers['GET /entitlement']),
+    reach: subscribe,
+    expected: 'Your plan has ended',
+  },
+  {
+    name: 'paywall-restore-failed',
+    path,
+    prepareDevice: ({ billing }) => (billing.restore = () => Promise.reject(new Error())),
+    reach: (app) => app.press('Restore'),
+    expected: "Couldn't restore purchases",
+  },
+  {
     name: 'paywall-nothing-to-restore',
     path,
     reach: (app) => app.press('Restore'),
@@ -68,14 +95,18 @@ export const PAYWALL_STATES: ScreenState[] = [
     expected: "Can't reach the store",
   },
   {
-    name: 'paywall-blocked-after-lapse',
+    name: 'paywall-lapse',
+    isSubscribed: true,
+    preferences: { selectedServerId: 'fr-paris' },
+    reach: renewAfterLapse,
+    expected: 'Use a free location',
+  },
+  {
+    name: 'paywall-lapse-without-prices',
     isSubscribed: true,
     preferences: { selectedServerId: 'fr-paris' },
     prepareDevice: ({ billing }) => (billing.isReachable = false),
-    reach: async (app) => {
-      await endSubscriptionWhileConnected(app);
-      await app.press('Renew');
-    },
+    reach: renewAfterLapse,
     expected: 'to reach the store',
   },
 ];

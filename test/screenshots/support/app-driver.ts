@@ -31,6 +31,8 @@ export class AppDriver {
     this.session = await page.context().newCDPSession(page);
     await page.emulateMedia({ reducedMotion: state.hasMotion ? 'no-preference' : 'reduce' });
     await page.exposeFunction('answerRequest', (request) => backend.answerRequest(request));
+    // A development bundle opens these to reach Metro.
+    await page.routeWebSocket(/\/(hot|message)$/, () => {});
     await page.routeWebSocket(/events$/, (socket) => (this.eventSocket = socket));
     await page.addInitScript(installNetwork);
     await page.addInitScript(installClock);
@@ -129,10 +131,9 @@ export class AppDriver {
       setFontScale(fontScale);
       await waitUntilIdle();
       // The safe-area provider learns of new insets when a transition ends.
-      const animations = document.getAnimations();
-      animations
-        .filter((animation) => animation instanceof CSSTransition)
-        .forEach((transition) => transition.finish());
+      for (const animation of document.getAnimations()) {
+        if (animation.effect.getComputedTiming().endTime !== Infinity) animation.finish();
+      }
       await waitUntilIdle();
       // A hidden image loads lazily, so it would never decode.
       const images = [...document.images].filter((image) => image.checkVisibility());

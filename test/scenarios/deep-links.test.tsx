@@ -1,0 +1,16 @@
+import { Platform } from 'react-native';
+
+import { expectStatus, press, renderApp } from '../render-app';
+import { createOnboardedDevice } from '../test-device';
+
+it.each([
+  ['/settings', 'Back'],
+  ['/locations', 'Close'],
+  ['/paywall', 'Close'],
+])('returns from a link to %s to Home', async (path, buttonName) => {
+  await renderApp(await createOnboardedDevice({ platform: Platform.OS }), path);
+
+  await press(buttonName);
+
+  expectStatus('Disconnected');
+});
