@@ -14,6 +14,7 @@ from testbed.website import WEBSITE_HOSTNAME
 
 # Keeps the tunnel down for hundreds of probes during each handshake.
 ROUND_TRIP_SECONDS = 0.1
+TUNNEL_ENDING_DISRUPTIONS = ["drop_link_and_tunnel", "end_tunnel_at_gateway", "switch_location"]
 
 
 @pytest.fixture(scope="module")
@@ -34,13 +35,22 @@ def app(network, api, phone, build_directory):
 @pytest.fixture
 def drop_link(app, phone, leak_monitor):
     def drop_link():
-        phone.set_link_up(False)
-        app.wait_for_status("Reconnecting")
-        leak_monitor.wait_for_probes()
-        phone.set_link_up(True)
-        app.wait_for_status_sequence("Reconnecting", "Connected")
+        with enter_airplane_mode(app, phone):
+            leak_monitor.wait_for_probes()
 
     return drop_link
+
+
+@pytest.fixture
+def drop_link_and_tunnel(app, phone):
+    """A link drop that exceeds the client's dead peer detection timeout."""
+
+    def drop_link_and_tunnel():
+        with enter_airplane_mode(app, phone):
+            phone.client.disconnect()
+            wait_until(lambda: phone.system.status["tunnel"] == "disconnected", "the tunnel ends")
+
+    return drop_link_and_tunnel
 
 
 @pytest.fixture
@@ -59,6 +69,15 @@ def switch_location(app, phone):
             app.choose_location("Frankfurt")
 
     return switch_location
+
+
+@contextmanager
+def enter_airplane_mode(app, phone):
+    phone.set_link_up(False)
+    app.wait_for_status("Reconnecting")
+    yield
+    phone.set_link_up(True)
+    app.wait_for_status_sequence("Reconnecting", "Connected")
 
 
 @contextmanager
@@ -117,7 +136,7 @@ def test_app_connects_while_api_is_stopped(app, phone, gateway, stop_api):
     assert fetch_exit_address(phone.host) == gateway.host.ipv4_address
 
 
-@pytest.mark.parametrize("disruption", ["drop_link", "end_tunnel_at_gateway", "switch_location"])
+@pytest.mark.parametrize("disruption", ["drop_link", *TUNNEL_ENDING_DISRUPTIONS])
 def test_kill_switch_leaks_no_packet(request, app, phone, leak_monitor, website, disruption):
     disrupt = request.getfixturevalue(disruption)
     app.connect()
@@ -129,8 +148,7 @@ def test_kill_switch_leaks_no_packet(request, app, phone, leak_monitor, website,
     assert leak_monitor.count_cleartext_packets() == PacketCounts(dns=0, ipv4=0, ipv6=0)
 
 
-# A link drop has no control: the tunnel's routes outlive it, so nothing leaks either way.
-@pytest.mark.parametrize("disruption", ["end_tunnel_at_gateway", "switch_location"])
+@pytest.mark.parametrize("disruption", TUNNEL_ENDING_DISRUPTIONS)
 def test_packets_leak_without_kill_switch(request, app, leak_monitor, website, disruption):
     disrupt = request.getfixturevalue(disruption)
     app.toggle_setting("Kill switch")

@@ -39,11 +39,13 @@ def test_client_cannot_reach_a_private_address(
 def test_client_cannot_reach_another_client(
     connected_client, add_client, gateway, device, address_index
 ):
-    neighbour = add_client()
-    assert neighbour.connect(gateway.hostname, device.credential) is None
-    address = neighbour.get_tunnel()["local-vips"][address_index].decode()
+    other_client = add_client()
+    assert other_client.connect(gateway.hostname, device.credential) is None
+    address = other_client.get_tunnel()["local-vips"][address_index].decode()
 
-    assert receive_first_datagram(connected_client, gateway, neighbour.host, address) == b"gateway"
+    assert (
+        receive_first_datagram(connected_client, gateway, other_client.host, address) == b"gateway"
+    )
 
 
 def test_client_cannot_reach_the_gateway_ssh_port(connected_client, gateway, website):

@@ -40,12 +40,13 @@ def test_premium_gateway_accepts_the_credential_within_1_s_of_purchase(
     api, client, premium_gateway, device
 ):
     purchase_subscription(api, device)
+    started_at = time.monotonic()
+    deadline = started_at + ACCEPTANCE_TIMEOUT
 
-    wait_until(
-        lambda: client.connect(premium_gateway.hostname, device.credential) is None,
-        "the gateway accepts the credential",
-        timeout=ACCEPTANCE_TIMEOUT,
-    )
+    # An attempt is timed at its start, so that the duration of a handshake does not count.
+    while client.connect(premium_gateway.hostname, device.credential) is not None:
+        assert started_at < deadline
+        started_at = time.monotonic()
 
 
 def test_refund_ends_the_tunnel_within_5_s(api, subscribed_client, device):
