@@ -59,7 +59,7 @@ def unreachable_url():
 async def start_agent(replica_path, charon, unreachable_url):
     """Return a function that runs the agent in a thread until the test ends."""
 
-    def start(api_url=unreachable_url, token=GATEWAY_TOKEN):
+    def start_agent(api_url=unreachable_url, token=GATEWAY_TOKEN):
         settings = AgentSettings(
             api_url=api_url,
             gateway_token=token,
@@ -74,4 +74,4 @@ async def start_agent(replica_path, charon, unreachable_url):
         cleanup.callback(stop.set)
 
     async with AsyncExitStack() as cleanup:
-        yield start
+        yield start_agent

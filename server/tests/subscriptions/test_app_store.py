@@ -21,12 +21,12 @@ WEBHOOK = "/webhooks/app-store"
 
 
 @pytest.fixture
-def purchase(app_store, device_client):
-    async def purchase(**state):
+def purchase_subscription(app_store, device_client):
+    async def purchase_subscription(**state):
         receipt = app_store.sign_receipt(app_store.add_subscription(**state))
         return await submit_transaction(device_client, receipt)
 
-    return purchase
+    return purchase_subscription
 
 
 @pytest.fixture
@@ -38,30 +38,32 @@ async def transaction_id(app_store, device_client):
     return transaction_id
 
 
-async def test_purchase_returns_active_entitlement(purchase):
+async def test_purchase_returns_active_entitlement(purchase_subscription):
     expires_at = add_to_now(days=365)
 
-    entitlement = (await purchase(productId="duskway.plus.yearly", expires_at=expires_at)).json()
+    entitlement = (
+        await purchase_subscription(productId="duskway.plus.yearly", expires_at=expires_at)
+    ).json()
 
     assert (entitlement["active"], entitlement["willRenew"]) == (True, True)
     assert entitlement["productId"] == "duskway.plus.yearly"
     assert get_expiry(entitlement) == expires_at
 
 
-async def test_sandbox_purchase_of_app_review_is_active(purchase):
-    assert (await purchase(environment="Sandbox")).json()["active"]
+async def test_sandbox_purchase_of_app_review_is_active(purchase_subscription):
+    assert (await purchase_subscription(environment="Sandbox")).json()["active"]
 
 
-async def test_cancelled_subscription_is_active_without_renewal(purchase):
-    entitlement = (await purchase(renewal={"autoRenewStatus": 0})).json()
+async def test_cancelled_subscription_is_active_without_renewal(purchase_subscription):
+    entitlement = (await purchase_subscription(renewal={"autoRenewStatus": 0})).json()
 
     assert (entitlement["active"], entitlement["willRenew"]) == (True, False)
 
 
-async def test_billing_grace_period_extends_expiry(purchase):
+async def test_billing_grace_period_extends_expiry(purchase_subscription):
     grace_end = add_to_now(days=6)
 
-    response = await purchase(
+    response = await purchase_subscription(
         status=BILLING_GRACE_PERIOD,
         expires_at=add_to_now(days=-10),
         renewal={"gracePeriodExpiresDate": to_milliseconds(grace_end)},
@@ -72,8 +74,8 @@ async def test_billing_grace_period_extends_expiry(purchase):
 
 
 @pytest.mark.parametrize("status", [EXPIRED, BILLING_RETRY, REVOKED])
-async def test_confirmed_lapse_grants_nothing(purchase, status):
-    response = await purchase(status=status, expires_at=add_to_now(minutes=-1))
+async def test_confirmed_lapse_grants_nothing(purchase_subscription, status):
+    response = await purchase_subscription(status=status, expires_at=add_to_now(minutes=-1))
 
     assert response.json()["active"] is False
 
@@ -105,8 +107,8 @@ async def test_old_receipt_of_renewed_subscription_is_active(app_store, device_c
     ],
     ids=str,
 )
-async def test_signed_receipt_for_something_else_returns_422(purchase, claims):
-    assert get_error(await purchase(**claims)) == (422, "invalid_receipt")
+async def test_signed_receipt_for_something_else_returns_422(purchase_subscription, claims):
+    assert get_error(await purchase_subscription(**claims)) == (422, "invalid_receipt")
 
 
 async def test_forged_receipt_returns_422(app_store, device_client):
@@ -116,10 +118,10 @@ async def test_forged_receipt_returns_422(app_store, device_client):
 
 
 @pytest.mark.parametrize("status", [200, 401, 404, 429, 500])
-async def test_unusable_store_response_returns_503(app_store, purchase, status):
+async def test_unusable_store_response_returns_503(app_store, purchase_subscription, status):
     app_store.outage_status = status
 
-    assert get_error(await purchase()) == (503, "store_unavailable")
+    assert get_error(await purchase_subscription()) == (503, "store_unavailable")
 
 
 async def test_store_response_with_foreign_signature_returns_503(app_store, device_client):

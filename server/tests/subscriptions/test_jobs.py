@@ -24,17 +24,19 @@ def run_job(session_factory, store_verifiers):
 
 
 @pytest.fixture
-def purchase(play_store, device_client):
-    async def purchase(**state):
+def purchase_subscription(play_store, device_client):
+    async def purchase_subscription(**state):
         token = play_store.add_purchase(**state)
         (await submit_token(device_client, token)).raise_for_status()
         return token
 
-    return purchase
+    return purchase_subscription
 
 
-async def test_recheck_finds_unreported_renewal(play_store, device_client, purchase, run_job):
-    token = await purchase(expires_at=add_to_now(minutes=10))
+async def test_recheck_finds_unreported_renewal(
+    play_store, device_client, purchase_subscription, run_job
+):
+    token = await purchase_subscription(expires_at=add_to_now(minutes=10))
     renewed_until = add_to_now(days=30)
     play_store.set_purchase(token, expires_at=renewed_until)
 
@@ -43,8 +45,10 @@ async def test_recheck_finds_unreported_renewal(play_store, device_client, purch
     assert get_expiry(await fetch_entitlement(device_client)) == renewed_until
 
 
-async def test_recheck_ends_grace_at_confirmed_lapse(play_store, device_client, purchase, run_job):
-    play_store.set_purchase(await purchase(expires_at=add_to_now(hours=-1)), "EXPIRED")
+async def test_recheck_ends_grace_at_confirmed_lapse(
+    play_store, device_client, purchase_subscription, run_job
+):
+    play_store.set_purchase(await purchase_subscription(expires_at=add_to_now(hours=-1)), "EXPIRED")
 
     await run_job("recheck_expiring_subscriptions")
 
@@ -53,9 +57,9 @@ async def test_recheck_ends_grace_at_confirmed_lapse(play_store, device_client, 
 
 @pytest.mark.parametrize("status", [404, 500])
 async def test_recheck_keeps_grace_at_store_error(
-    play_store, device_client, purchase, run_job, status
+    play_store, device_client, purchase_subscription, run_job, status
 ):
-    await purchase(expires_at=add_to_now(hours=-1))
+    await purchase_subscription(expires_at=add_to_now(hours=-1))
     play_store.outage_status = status
 
     await run_job("recheck_expiring_subscriptions")
@@ -63,8 +67,8 @@ async def test_recheck_keeps_grace_at_store_error(
     assert await is_active(device_client)
 
 
-async def test_recheck_skips_distant_expiry(store_server, purchase, run_job):
-    await purchase(expires_at=add_to_now(days=2))
+async def test_recheck_skips_distant_expiry(store_server, purchase_subscription, run_job):
+    await purchase_subscription(expires_at=add_to_now(days=2))
     store_server.clear_log()
 
     await run_job("recheck_expiring_subscriptions")
@@ -72,8 +76,8 @@ async def test_recheck_skips_distant_expiry(store_server, purchase, run_job):
     assert store_server.log == []
 
 
-async def test_recheck_continues_after_failures(play_store, purchase, run_job, caplog):
-    tokens = [await purchase(expires_at=add_to_now(hours=-1)) for _ in range(12)]
+async def test_recheck_continues_after_failures(play_store, purchase_subscription, run_job, caplog):
+    tokens = [await purchase_subscription(expires_at=add_to_now(hours=-1)) for _ in range(12)]
     for token in tokens[:10]:
         play_store.set_purchase(token, "UNSPECIFIED")
 
@@ -88,24 +92,26 @@ async def test_recheck_continues_after_failures(play_store, purchase, run_job, c
     [("ACTIVE", "EXPIRED", False), ("ON_HOLD", "ACTIVE", True)],
 )
 async def test_daily_recheck_finds_unreported_change(
-    play_store, device_client, purchase, run_job, old_state, new_state, expected
+    play_store, device_client, purchase_subscription, run_job, old_state, new_state, expected
 ):
-    play_store.set_purchase(await purchase(state=old_state), new_state)
+    play_store.set_purchase(await purchase_subscription(state=old_state), new_state)
 
     await run_job("recheck_open_subscriptions")
 
     assert await is_active(device_client) is expected
 
 
-async def test_entitlement_ends_after_grace_without_any_job(device_client, purchase):
-    await purchase(expires_at=add_to_now(hours=1))
+async def test_entitlement_ends_after_grace_without_any_job(device_client, purchase_subscription):
+    await purchase_subscription(expires_at=add_to_now(hours=1))
 
     with time_machine.travel(add_to_now(hours=74)):
         assert not await is_active(device_client)
 
 
-async def test_ended_grace_period_is_cleared(device_client, purchase, run_job, session_factory):
-    await purchase(expires_at=add_to_now(hours=1))
+async def test_ended_grace_period_is_cleared(
+    device_client, purchase_subscription, run_job, session_factory
+):
+    await purchase_subscription(expires_at=add_to_now(hours=1))
 
     with time_machine.travel(add_to_now(hours=74)):
         await run_job("end_expired_grace_periods")
@@ -114,10 +120,10 @@ async def test_ended_grace_period_is_cleared(device_client, purchase, run_job, s
 
 
 async def test_purge_deletes_only_old_unclaimed_subscriptions(
-    play_store, client, purchase, run_job, session
+    play_store, client, purchase_subscription, run_job, session
 ):
     old_state = {"state": "EXPIRED", "expires_at": add_to_now(days=-61)}
-    claimed, recent = await purchase(**old_state), play_store.add_purchase()
+    claimed, recent = await purchase_subscription(**old_state), play_store.add_purchase()
     for token in (recent, play_store.add_purchase(**old_state)):
         await notify_play_store(client, play_store, token)
 

@@ -12,11 +12,11 @@ from tests.subscriptions.helpers import (
 
 
 @pytest.fixture
-def purchase(play_store, device_client):
-    async def purchase(**state):
+def purchase_subscription(play_store, device_client):
+    async def purchase_subscription(**state):
         return await submit_token(device_client, play_store.add_purchase(**state))
 
-    return purchase
+    return purchase_subscription
 
 
 @pytest.fixture
@@ -27,10 +27,12 @@ async def token(play_store, device_client):
     return token
 
 
-async def test_purchase_returns_active_entitlement(purchase):
+async def test_purchase_returns_active_entitlement(purchase_subscription):
     expires_at = add_to_now(days=365)
 
-    entitlement = (await purchase(product_id="duskway.plus.yearly", expires_at=expires_at)).json()
+    entitlement = (
+        await purchase_subscription(product_id="duskway.plus.yearly", expires_at=expires_at)
+    ).json()
 
     assert (entitlement["active"], entitlement["willRenew"]) == (True, True)
     assert entitlement["productId"] == "duskway.plus.yearly"
@@ -49,34 +51,40 @@ async def test_purchase_returns_active_entitlement(purchase):
         ("EXPIRED", 1, False),
     ],
 )
-async def test_state_decides_entitlement(purchase, state, hours_until_expiry, expected):
-    response = await purchase(state=state, expires_at=add_to_now(hours=hours_until_expiry))
+async def test_state_decides_entitlement(
+    purchase_subscription, state, hours_until_expiry, expected
+):
+    response = await purchase_subscription(
+        state=state, expires_at=add_to_now(hours=hours_until_expiry)
+    )
 
     assert response.json()["active"] is expected
 
 
-async def test_cancelled_subscription_does_not_renew(purchase):
-    assert (await purchase(state="CANCELED", will_renew=False)).json()["willRenew"] is False
+async def test_cancelled_subscription_does_not_renew(purchase_subscription):
+    assert (await purchase_subscription(state="CANCELED", will_renew=False)).json()[
+        "willRenew"
+    ] is False
 
 
-async def test_deferred_plan_change_reports_current_plan(purchase):
+async def test_deferred_plan_change_reports_current_plan(purchase_subscription):
     current = {"productId": "duskway.plus.yearly", "expiryTime": add_to_now(days=9).isoformat()}
     future = {"productId": "duskway.plus.monthly", "autoRenewingPlan": {"autoRenewEnabled": True}}
 
-    entitlement = (await purchase(lineItems=[future, current])).json()
+    entitlement = (await purchase_subscription(lineItems=[future, current])).json()
 
     assert (entitlement["productId"], entitlement["willRenew"]) == ("duskway.plus.yearly", True)
 
 
-async def test_pending_purchase_returns_409(purchase):
-    assert get_error(await purchase(state="PENDING")) == (409, "purchase_pending")
+async def test_pending_purchase_returns_409(purchase_subscription):
+    assert get_error(await purchase_subscription(state="PENDING")) == (409, "purchase_pending")
 
 
 @pytest.mark.parametrize(
     "state", [{"state": "PENDING_PURCHASE_CANCELED"}, {"product_id": "duskway.other"}], ids=str
 )
-async def test_unpaid_or_other_purchase_returns_422(purchase, state):
-    assert get_error(await purchase(**state)) == (422, "invalid_receipt")
+async def test_unpaid_or_other_purchase_returns_422(purchase_subscription, state):
+    assert get_error(await purchase_subscription(**state)) == (422, "invalid_receipt")
 
 
 async def test_token_unknown_to_store_returns_422(device_client):
@@ -98,27 +106,27 @@ async def test_discarded_token_that_was_never_stored_returns_422(play_store, dev
 
 
 @pytest.mark.parametrize("status", [401, 403, 429, 500])
-async def test_store_error_returns_503(play_store, purchase, status):
+async def test_store_error_returns_503(play_store, purchase_subscription, status):
     play_store.outage_status = status
 
-    assert get_error(await purchase()) == (503, "store_unavailable")
+    assert get_error(await purchase_subscription()) == (503, "store_unavailable")
 
 
-async def test_unknown_state_returns_503(purchase):
-    assert get_error(await purchase(state="UNSPECIFIED")) == (503, "store_unavailable")
+async def test_unknown_state_returns_503(purchase_subscription):
+    assert get_error(await purchase_subscription(state="UNSPECIFIED")) == (503, "store_unavailable")
 
 
-async def test_access_token_is_reused(play_store, purchase):
-    await purchase()
-    await purchase()
+async def test_access_token_is_reused(play_store, purchase_subscription):
+    await purchase_subscription()
+    await purchase_subscription()
 
     assert len(play_store.access_tokens) == 1
 
 
-async def test_revoked_access_token_is_replaced(play_store, purchase, token):
+async def test_revoked_access_token_is_replaced(play_store, purchase_subscription, token):
     play_store.access_tokens.clear()
 
-    assert [(await purchase()).status_code for _ in range(2)] == [503, 200]
+    assert [(await purchase_subscription()).status_code for _ in range(2)] == [503, 200]
 
 
 @pytest.mark.parametrize("kind", ["subscriptionNotification", "voidedPurchaseNotification"])
