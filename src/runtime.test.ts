@@ -11,6 +11,7 @@ import {
   TestDevice,
 } from '../test/test-device';
 import { DEFAULT_PREFERENCES } from './preferences/preferences';
+import { STORAGE_VERSION } from './storage/persisted-store';
 import { getLocationSelection } from './stores';
 
 async function dumpStorage(device: TestDevice): Promise<string> {
@@ -65,6 +66,17 @@ describe('launch', () => {
     await device.launch();
 
     expect(getLocationSelection(device.runtime).locations).toEqual(LOCATIONS);
+  });
+
+  it('marks each stored value with the storage version', async () => {
+    await createConnectedDevice();
+
+    const items = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+    // The query cache calls its version `buster`.
+    const values = items.map(([, text]) => JSON.parse(text));
+    const versions = values.map(({ version, buster }) => version ?? Number(buster));
+    expect(new Set(versions)).toEqual(new Set([STORAGE_VERSION]));
   });
 
   it('keeps the VPN password out of AsyncStorage', async () => {

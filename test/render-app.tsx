@@ -9,14 +9,14 @@ import { advanceTime, type TestDevice } from './test-device';
 const NOTIFICATION_DELAY_MS = 5;
 
 /** Advances the fake clock and renders the result. */
-export async function elapse(durationMs = NOTIFICATION_DELAY_MS): Promise<void> {
+export async function advanceClock(durationMs = NOTIFICATION_DELAY_MS): Promise<void> {
   await act(() => advanceTime(durationMs));
 }
 
 /** Makes a change outside the UI, such as to the network, and renders the result. */
 export async function applyChange(change: () => unknown): Promise<void> {
   await act(async () => void (await change()));
-  await elapse();
+  await advanceClock();
 }
 
 /** Renders the real routes. `renderRouter` is not used, because it discards pending fake timers. */
@@ -26,7 +26,7 @@ export async function renderApp(device: TestDevice, initialUrl = '/'): Promise<v
       <ExpoRoot context={getMockContext('./app')} location={initialUrl} />
     </AppProviders>,
   );
-  await elapse();
+  await advanceClock();
 }
 
 export async function relaunchApp(device: TestDevice): Promise<void> {
@@ -35,9 +35,9 @@ export async function relaunchApp(device: TestDevice): Promise<void> {
   await renderApp(device);
 }
 
-export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   await fireEvent.press(screen.getByRole(role, { name }));
-  await elapse();
+  await advanceClock();
 }
 
 export function getButton(name: string | RegExp) {
@@ -50,12 +50,12 @@ export function getConnectButton() {
 
 export async function pressConnectButton(): Promise<void> {
   await fireEvent.press(getConnectButton());
-  await elapse();
+  await advanceClock();
 }
 
 export async function chooseLocation(city: string): Promise<void> {
-  await press(/^Change location/);
-  await press(new RegExp(`^${city},`), 'radio');
+  await pressControl(/^Change location/);
+  await pressControl(new RegExp(`^${city},`), 'radio');
 }
 
 export function expectStatus(status: string): void {

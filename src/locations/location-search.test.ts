@@ -9,7 +9,7 @@ const locations = [
   createLocation('at-vienna', { city: 'Vienna' }),
 ];
 
-function search(query, language = 'en') {
+function searchFixtureLocations(query, language = 'en') {
   const entries = searchLocations(buildLocationEntries(locations, language), query);
   return entries.map(({ location }) => location.id);
 }
@@ -28,15 +28,15 @@ it.each([
   ['hiragana for katakana', 'どいつ', 'ja', 'de-frankfurt'],
   ['full-width letters', 'ｐａｒｉｓ', 'ja', 'fr-paris'],
 ])('matches despite %s', (_, query, language, expectedId) => {
-  expect(search(query, language)).toEqual([expectedId]);
+  expect(searchFixtureLocations(query, language)).toEqual([expectedId]);
 });
 
 it('returns every location for a blank query', () => {
-  expect(search('  ')).toHaveLength(locations.length);
+  expect(searchFixtureLocations('  ')).toHaveLength(locations.length);
 });
 
 it('treats a pattern as text', () => {
-  expect(search('t.*o(')).toEqual([]);
+  expect(searchFixtureLocations('t.*o(')).toEqual([]);
 });
 
 it('sorts by the localized country name', () => {

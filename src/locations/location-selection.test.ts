@@ -9,7 +9,7 @@ import {
 } from '../../test/locations';
 import { resolveSelection } from './location-selection';
 
-function resolve(inputs) {
+function resolveFixtureSelection(inputs) {
   return resolveSelection({
     locations: LOCATIONS,
     selectedServerId: null,
@@ -28,15 +28,15 @@ describe('for a free user', () => {
       createLocation('jp-osaka', { suggestedRank: 2 }),
     ];
 
-    expect(resolve({ locations }).suggested.id).toBe('jp-osaka');
+    expect(resolveFixtureSelection({ locations }).suggested.id).toBe('jp-osaka');
   });
 
   it('suggests nothing when every location is premium', () => {
-    expect(resolve({ locations: [PARIS] }).suggested).toBeNull();
+    expect(resolveFixtureSelection({ locations: [PARIS] }).suggested).toBeNull();
   });
 
   it('keeps a locked choice selected but not usable', () => {
-    expect(resolve({ selectedServerId: PARIS.id })).toMatchObject({
+    expect(resolveFixtureSelection({ selectedServerId: PARIS.id })).toMatchObject({
       selected: PARIS,
       usable: TORONTO,
     });
@@ -53,25 +53,33 @@ describe('for a subscriber', () => {
     ['IL', idleParis],
     ['AU', TOKYO],
   ])('suggests the lowest load in the region nearest to %s', (deviceCountryCode, expected) => {
-    expect(resolve({ locations, isEntitled: true, deviceCountryCode }).suggested).toBe(expected);
+    expect(
+      resolveFixtureSelection({ locations, isEntitled: true, deviceCountryCode }).suggested,
+    ).toBe(expected);
   });
 
   it('suggests the lowest load overall when the locale has no region', () => {
-    expect(resolve({ isEntitled: true, deviceCountryCode: null }).suggested).toBe(NEW_YORK);
+    expect(resolveFixtureSelection({ isEntitled: true, deviceCountryCode: null }).suggested).toBe(
+      NEW_YORK,
+    );
   });
 
   it('suggests the lowest load overall when the nearest region has no location', () => {
-    expect(resolve({ locations: [TOKYO, idleParis], isEntitled: true }).suggested).toBe(idleParis);
+    expect(
+      resolveFixtureSelection({ locations: [TOKYO, idleParis], isEntitled: true }).suggested,
+    ).toBe(idleParis);
   });
 });
 
 it('falls back to the suggestion when the choice is no longer listed', () => {
-  expect(resolve({ selectedServerId: 'se-stockholm' })).toMatchObject({
+  expect(resolveFixtureSelection({ selectedServerId: 'se-stockholm' })).toMatchObject({
     selected: TORONTO,
     isSelectionRemoved: true,
   });
 });
 
 it('reports no removal before a list has loaded', () => {
-  expect(resolve({ locations: [], selectedServerId: PARIS.id }).isSelectionRemoved).toBe(false);
+  expect(
+    resolveFixtureSelection({ locations: [], selectedServerId: PARIS.id }).isSelectionRemoved,
+  ).toBe(false);
 });

@@ -1,7 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { startApiServer, type ApiServer } from './support/api-server';
-import { completeOnboarding, subscribe } from './support/app-actions';
+import { completeOnboarding, purchaseSubscription } from './support/app-actions';
 
 const API_STARTUP_TIMEOUT_MS = 120_000;
 
@@ -65,7 +65,7 @@ export const test = base.extend<TestFixtures, { api: ApiServer }>({
   },
 
   subscriberPage: async ({ onboardedPage }, provide) => {
-    await subscribe(onboardedPage);
+    await purchaseSubscription(onboardedPage);
     await provide(onboardedPage);
   },
 });

@@ -9,7 +9,7 @@ import {
   getDeviceHeaders,
   openAliases,
 } from './support/alias-actions';
-import { completeOnboarding, getButton, subscribe } from './support/app-actions';
+import { completeOnboarding, getButton, purchaseSubscription } from './support/app-actions';
 
 const ANONYMOUS_PATHS = ['/analytics/counts', '/analytics/crashes', '/geoip', '/servers'];
 
@@ -85,7 +85,7 @@ test('the app contacts only our API, and sends no deviceId on anonymous routes',
   const requests = recordRequests(page, baseURL);
   await completeOnboarding(page);
   await enableDiagnostics(page);
-  await subscribe(page);
+  await purchaseSubscription(page);
   await getButton(page, /^Disconnected/).click();
   await expect(getButton(page, /^Connected/)).toBeVisible();
   await openAliases(page);
@@ -110,7 +110,7 @@ test('the server accepts the counts and the scrubbed crash report', async ({
 }) => {
   expectedConsoleMessages.push(/Test crash/);
   await enableDiagnostics(page);
-  await subscribe(page);
+  await purchaseSubscription(page);
   await openAliases(page);
   await createAlias(page, DESTINATION, 'Shops');
   await reportError(page, `Test crash for ${DESTINATION}`);

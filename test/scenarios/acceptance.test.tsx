@@ -4,13 +4,13 @@ import { Platform } from 'react-native';
 import { createWifi, OFFLINE } from '../fake-services';
 import { HANDSHAKE_MS } from '../fake-vpn-service';
 import {
+  advanceClock,
   applyChange,
   chooseLocation,
-  elapse,
   expectStatus,
   expectText,
-  press,
   pressConnectButton,
+  pressControl,
   renderApp,
 } from '../render-app';
 import { createConnectedDevice, createOnboardedDevice, TestDevice } from '../test-device';
@@ -20,14 +20,14 @@ const platform = Platform.OS;
 async function completeOnboarding(device: TestDevice): Promise<void> {
   await device.launch();
   await renderApp(device);
-  await press('Continue');
-  await press('Continue');
-  await press('Allow VPN configuration');
+  await pressControl('Continue');
+  await pressControl('Continue');
+  await pressControl('Allow VPN configuration');
 }
 
 async function openGeoIpAfterLookup(): Promise<void> {
-  await elapse(3_000);
-  await press(/^Geo IP/);
+  await advanceClock(3_000);
+  await pressControl(/^Geo IP/);
 }
 
 it('check 1: First-launch permission', async () => {
@@ -47,7 +47,7 @@ it('check 1: First-launch permission, denied and then retried', async () => {
   expectText('VPN permission needed');
 
   device.vpn.grantsConsent = true;
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.queryByText('VPN permission needed')).not.toBeOnTheScreen();
   expect(device.vpn.profile.endpoint).not.toBeNull();
@@ -58,7 +58,7 @@ it('check 2: Connect on free location', async () => {
 
   await pressConnectButton();
   expectStatus('Connecting');
-  await elapse(HANDSHAKE_MS);
+  await advanceClock(HANDSHAKE_MS);
   expectStatus('Connected');
   await openGeoIpAfterLookup();
 
@@ -77,7 +77,7 @@ it('check 5: Kill switch reconnect', async () => {
   expectStatus('Reconnecting');
   await applyChange(() => device.setNetwork(createWifi('Home')));
   expectText('Kill switch is blocking traffic');
-  await elapse(HANDSHAKE_MS);
+  await advanceClock(HANDSHAKE_MS);
 
   expectStatus('Connected');
   expect(routes).toEqual(new Set(['none', 'tunnel']));
@@ -88,7 +88,7 @@ it('check 6: Switch location while connected', async () => {
 
   await chooseLocation('Frankfurt');
   expectStatus('Connecting');
-  await elapse(HANDSHAKE_MS);
+  await advanceClock(HANDSHAKE_MS);
   await openGeoIpAfterLookup();
 
   expectText('Germany');
@@ -98,7 +98,7 @@ it('check 6: Switch location while connected', async () => {
 it('check 7: Offline start', async () => {
   await renderApp(await createOnboardedDevice({ platform, network: OFFLINE }));
 
-  await press(/^Change location/);
+  await pressControl(/^Change location/);
 
   expectText("Can't load locations");
   expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();

@@ -4,7 +4,14 @@ import { setStringAsync } from 'expo-clipboard';
 import { REQUEST_TIMEOUT_MS } from '../../src/api/send-request';
 import { DESTINATION, FakeAliasApi } from '../fake-alias-api';
 import { neverRespond, respondWithError } from '../fake-api';
-import { elapse, expectNoText, expectText, press, relaunchApp, renderApp } from '../render-app';
+import {
+  advanceClock,
+  expectNoText,
+  expectText,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../render-app';
 import { createOnboardedDevice, type TestDevice } from '../test-device';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -16,7 +23,7 @@ beforeEach(async () => {
   device = await createOnboardedDevice({ isSubscribed: true });
   server = new FakeAliasApi(device.api);
   await renderApp(device, '/aliases');
-  await press('Create an alias');
+  await pressControl('Create an alias');
 });
 
 async function fillForm(destination = DESTINATION, label = 'Shops'): Promise<void> {
@@ -26,13 +33,13 @@ async function fillForm(destination = DESTINATION, label = 'Shops'): Promise<voi
 
 async function submitForm(destination?: string, label?: string): Promise<void> {
   await fillForm(destination, label);
-  await press('Create alias');
+  await pressControl('Create alias');
 }
 
 it('offers Copy after a creation, then shows the alias in the list', async () => {
   await submitForm();
 
-  await press('Copy alias');
+  await pressControl('Copy alias');
 
   expect(setStringAsync).toHaveBeenCalledWith(server.aliases[0].alias);
   expectText('Shops');
@@ -43,8 +50,8 @@ it('prefills the last destination after a relaunch', async () => {
   await submitForm();
   await relaunchApp(device);
 
-  await press(/^Hidden Email/);
-  await press('New alias');
+  await pressControl(/^Hidden Email/);
+  await pressControl('New alias');
 
   expect(screen.getByLabelText('Forward to')).toHaveDisplayValue(DESTINATION);
 });
@@ -83,7 +90,7 @@ it("clears the server's destination error when the destination changes", async (
   await submitForm('me@alias.example');
 
   await fillForm();
-  await elapse();
+  await advanceClock();
 
   expectNoText(/can't forward to another alias/);
 });
@@ -93,7 +100,7 @@ it('opens the Paywall on 402, above the filled form', async () => {
   await submitForm();
   expect(screen.queryByLabelText('Label')).not.toBeOnTheScreen();
 
-  await press('Close');
+  await pressControl('Close');
 
   expectText('New aliases need Duskway Plus');
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Shops');
@@ -103,18 +110,18 @@ it('creates one alias when a lost response is retried', async () => {
   device.api.handlers['POST /aliases'] = (request) =>
     server.handlers['POST /aliases'](request).then(() => neverRespond(request));
   await submitForm();
-  await elapse(REQUEST_TIMEOUT_MS);
+  await advanceClock(REQUEST_TIMEOUT_MS);
   expectText('The request timed out');
   server.restoreHandlers();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expectText('Your alias is ready');
   expect(server.aliases).toHaveLength(1);
 });
 
 it('closes an untouched form without a question', async () => {
-  await press('Close');
+  await pressControl('Close');
   expectText('No aliases yet');
   expect(device.askConfirmation).not.toHaveBeenCalled();
 });
@@ -122,13 +129,13 @@ it('closes an untouched form without a question', async () => {
 it('keeps typed text when Discard is declined', async () => {
   device.askConfirmation.mockResolvedValue(false);
   await fillForm();
-  await press('Close');
+  await pressControl('Close');
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('Shops');
 });
 
 it('closes when Discard is confirmed', async () => {
   await fillForm();
-  await press('Close');
+  await pressControl('Close');
   expect(device.askConfirmation).toHaveBeenCalledTimes(1);
   expectText('No aliases yet');
 });

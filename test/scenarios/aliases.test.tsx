@@ -6,7 +6,14 @@ import { getEntitlementQuery } from '../../src/billing/entitlement';
 import { FakeAliasApi } from '../fake-alias-api';
 import { neverRespond, respondWithError } from '../fake-api';
 import { CELLULAR, OFFLINE } from '../fake-services';
-import { applyChange, elapse, expectNoText, expectText, press, renderApp } from '../render-app';
+import {
+  advanceClock,
+  applyChange,
+  expectNoText,
+  expectText,
+  pressControl,
+  renderApp,
+} from '../render-app';
 import { createOnboardedDevice, type TestDevice } from '../test-device';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -52,7 +59,7 @@ describe('list', () => {
     expectText("Can't load aliases");
     server.restoreHandlers();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expectText('Shops');
   });
@@ -77,7 +84,7 @@ describe('list', () => {
   it('reloads when the subscription changes, as after Restore', async () => {
     await renderApp(device, '/aliases');
     server.addAlias({ label: 'Travel' });
-    await elapse(1_000);
+    await advanceClock(1_000);
 
     const { queryKey } = getEntitlementQuery(device.runtime.api);
     await applyChange(() =>
@@ -93,10 +100,10 @@ describe('toggle', () => {
     device.api.handlers['PATCH /aliases/*'] = neverRespond;
     await renderApp(device, '/aliases');
 
-    await press(SWITCH_NAME, 'switch');
+    await pressControl(SWITCH_NAME, 'switch');
     expect(getSwitch()).not.toBeChecked();
 
-    await elapse(REQUEST_TIMEOUT_MS);
+    await advanceClock(REQUEST_TIMEOUT_MS);
     expect(getSwitch()).toBeChecked();
     expectText(/Couldn't change the alias/);
   });
@@ -109,9 +116,9 @@ describe('toggle', () => {
       return server.handlers['PATCH /aliases/*'](request);
     };
 
-    await press(SWITCH_NAME, 'switch');
-    await press(SWITCH_NAME, 'switch');
-    await elapse(5_000);
+    await pressControl(SWITCH_NAME, 'switch');
+    await pressControl(SWITCH_NAME, 'switch');
+    await advanceClock(5_000);
 
     expect(getSwitch()).toBeChecked();
     expect(server.aliases[0].enabled).toBe(true);
@@ -121,7 +128,7 @@ describe('toggle', () => {
     server.aliases[0].enabled = false;
     device.api.handlers['PATCH /aliases/*'] = () => respondWithError(422, 'destination_stopped');
     await renderApp(device, '/aliases');
-    await press(SWITCH_NAME, 'switch');
+    await pressControl(SWITCH_NAME, 'switch');
     expectText(/This inbox has blocked aliases/);
   });
 });
@@ -133,32 +140,32 @@ describe('menu', () => {
   });
 
   it('copies the alias', async () => {
-    await press('Copy');
+    await pressControl('Copy');
     expect(setStringAsync).toHaveBeenCalledWith(ADDRESS);
   });
 
   it('disables the alias', async () => {
-    await press('Disable');
+    await pressControl('Disable');
     expectText(/Off, mail is dropped/);
     expect(server.aliases[0].enabled).toBe(false);
   });
 
   it('keeps the alias when the deletion is not confirmed', async () => {
     device.askConfirmation.mockResolvedValue(false);
-    await press('Delete');
+    await pressControl('Delete');
     expect(server.aliases).toHaveLength(1);
   });
 
   it('keeps the alias and reports a failed deletion', async () => {
     device.api.handlers['DELETE /aliases/*'] = () => respondWithError(503, 'unavailable');
-    await press('Delete');
+    await pressControl('Delete');
     expectText(/Couldn't delete the alias/);
     expectText('Shops');
   });
 
   it('removes an alias that another device already deleted', async () => {
     server.aliases = [];
-    await press('Delete');
+    await pressControl('Delete');
     expectText('No aliases yet');
   });
 });
@@ -171,7 +178,7 @@ it('lets a screen reader delete an alias without a long press', async () => {
   await fireEvent(getAddressButton(), 'accessibilityAction', {
     nativeEvent: { actionName: accessibilityActions[2].name },
   });
-  await elapse();
+  await advanceClock();
 
   expect(server.aliases).toEqual([]);
   expectNoText('Shops');
@@ -189,7 +196,7 @@ describe.each(['ar', 'he'] as const)('in %s', (language) => {
   });
 
   it('copies the alias without direction marks', async () => {
-    await press(new RegExp(ADDRESS));
+    await pressControl(new RegExp(ADDRESS));
     expect(setStringAsync).toHaveBeenCalledWith(ADDRESS);
   });
 });

@@ -1,6 +1,6 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import { press, renderApp } from '../render-app';
+import { pressControl, renderApp } from '../render-app';
 import { createOnboardedDevice } from '../test-device';
 
 const platform = Platform.OS;
@@ -17,8 +17,8 @@ it('announces a toast once when it follows the user to another screen', async ()
   await renderApp(await createOnboardedDevice({ platform }), '/trusted-networks');
   const messages = recordAnnouncements();
 
-  await press('Trust this network');
-  await press('Back');
+  await pressControl('Trust this network');
+  await pressControl('Back');
 
   expect(messages).toEqual(['Network trusted']);
 });

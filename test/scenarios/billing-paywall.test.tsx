@@ -3,7 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import { PRODUCT_IDS } from '../../src/billing/billing-service';
 import { API_URL, respondWithError, respondWithJson, respondWithPortalPage } from '../fake-api';
-import { expectNoText, expectText, getButton, press, renderApp } from '../render-app';
+import { expectNoText, expectText, getButton, pressControl, renderApp } from '../render-app';
 import { acceptReceipts, createStoreDevice, SUBMIT_RECEIPT } from '../store-device';
 
 jest.mock('expo-web-browser');
@@ -19,7 +19,7 @@ const neverResolve = () => new Promise(() => {});
 
 async function openPaywall() {
   await renderApp(device);
-  await press(/^Free plan/);
+  await pressControl(/^Free plan/);
 }
 
 describe('offer', () => {
@@ -37,8 +37,8 @@ describe('offer', () => {
     const purchase = jest.spyOn(billing, 'purchase');
     await openPaywall();
 
-    await press(/Monthly/, 'radio');
-    await press('Subscribe');
+    await pressControl(/Monthly/, 'radio');
+    await pressControl('Subscribe');
 
     expect(purchase).toHaveBeenCalledWith(PRODUCT_IDS.monthly);
   });
@@ -60,7 +60,7 @@ describe('offer', () => {
   ])('opens %s', async (name, path) => {
     await openPaywall();
 
-    await press(name, 'link');
+    await pressControl(name, 'link');
 
     expect(openBrowserAsync).toHaveBeenLastCalledWith(API_URL + path);
   });
@@ -80,7 +80,7 @@ describe('states', () => {
     await openPaywall();
     billing.waitForStore = neverResolve;
 
-    await press('Subscribe');
+    await pressControl('Subscribe');
 
     expect(getButton('Completing purchase')).toBeDisabled();
     expect(getButton('Restore')).toBeDisabled();
@@ -90,7 +90,7 @@ describe('states', () => {
     billing.purchaseOutcome = 'cancelled';
     await openPaywall();
 
-    await press('Subscribe');
+    await pressControl('Subscribe');
 
     expect(getButton('Subscribe')).toBeEnabled();
     expectNoText("The purchase didn't go through");
@@ -103,7 +103,7 @@ describe('states', () => {
     billing.purchaseOutcome = outcome;
     await openPaywall();
 
-    await press('Subscribe');
+    await pressControl('Subscribe');
 
     expectText(title);
   });
@@ -112,7 +112,7 @@ describe('states', () => {
     device.api.handlers[SUBMIT_RECEIPT] = () => respondWithError(422, 'invalid_receipt');
     await openPaywall();
 
-    await press('Subscribe');
+    await pressControl('Subscribe');
 
     expectText("We couldn't verify this purchase");
   });
@@ -120,11 +120,11 @@ describe('states', () => {
   it('offers to activate a purchase that did not reach the server', async () => {
     device.api.handlers[SUBMIT_RECEIPT] = respondWithPortalPage;
     await openPaywall();
-    await press('Subscribe');
+    await pressControl('Subscribe');
     expectText('Paid, but not active yet');
     acceptReceipts(device);
 
-    await press('Activate Plus');
+    await pressControl('Activate Plus');
 
     expect(getButton(/^Plus plan/)).toBeOnTheScreen();
   });
@@ -135,7 +135,7 @@ describe('states', () => {
     expectText("Can't reach the store");
     billing.isReachable = true;
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(getButton('Subscribe')).toBeEnabled();
   });
@@ -143,7 +143,7 @@ describe('states', () => {
   it('says when there is nothing to restore', async () => {
     await openPaywall();
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expectText('Nothing to restore');
   });
@@ -153,7 +153,7 @@ describe('states', () => {
     await openPaywall();
     billing.addTransaction(PRODUCT_IDS.yearly);
 
-    await press('Restore');
+    await pressControl('Restore');
 
     expectText('Your plan has ended');
   });

@@ -5,14 +5,14 @@ import { getEntitlementQuery } from '../../src/billing/entitlement';
 import { HANDSHAKE_MS } from '../fake-vpn-service';
 import { PARIS } from '../locations';
 import {
+  advanceClock,
   applyChange,
   chooseLocation,
-  elapse,
   expectStatus,
   expectText,
   getButton,
-  press,
   pressConnectButton,
+  pressControl,
   renderApp,
 } from '../render-app';
 import { createStoreDevice } from '../store-device';
@@ -33,7 +33,7 @@ async function openPaywallForParis() {
 }
 
 async function expectConnectionToParis() {
-  await elapse(HANDSHAKE_MS);
+  await advanceClock(HANDSHAKE_MS);
   expectStatus('Connected');
   expect(device.vpn.getRoute().hostname).toBe(PARIS.hostname);
 }
@@ -42,7 +42,7 @@ describe('resuming', () => {
   it('connects to the location after a purchase', async () => {
     await openPaywallForParis();
 
-    await press('Subscribe');
+    await pressControl('Subscribe');
 
     await expectConnectionToParis();
   });
@@ -51,7 +51,7 @@ describe('resuming', () => {
     await openPaywallForParis();
     billing.addTransaction(PRODUCT_IDS.yearly);
 
-    await press('Restore');
+    await pressControl('Restore');
 
     await expectConnectionToParis();
   });
@@ -59,7 +59,7 @@ describe('resuming', () => {
   it('connects to the location when a pending purchase completes', async () => {
     billing.purchaseOutcome = 'pending';
     await openPaywallForParis();
-    await press('Subscribe');
+    await pressControl('Subscribe');
 
     await applyChange(() => billing.completePendingPurchase());
 
@@ -69,8 +69,8 @@ describe('resuming', () => {
   it('only activates the plan when a pending purchase completes after Close', async () => {
     billing.purchaseOutcome = 'pending';
     await openPaywallForParis();
-    await press('Subscribe');
-    await press('Close');
+    await pressControl('Subscribe');
+    await pressControl('Close');
 
     await applyChange(() => billing.completePendingPurchase());
 
@@ -81,7 +81,7 @@ describe('resuming', () => {
   it('opens New alias after a purchase', async () => {
     await renderApp(device, '/paywall?reason=alias');
 
-    await press('Subscribe');
+    await pressControl('Subscribe');
 
     expect(screen.getByRole('heading', { name: 'New alias' })).toBeOnTheScreen();
   });
@@ -101,30 +101,30 @@ describe('after a lapse on a premium location', () => {
     const { api, queryClient } = device.runtime;
     await queryClient.prefetchQuery({ ...getEntitlementQuery(api), staleTime: 0 });
     await renderApp(device);
-    await elapse(HANDSHAKE_MS);
+    await advanceClock(HANDSHAKE_MS);
   });
 
   it('names the kill switch even when the store answers from its cache', async () => {
     billing.waitForStore = async () => {};
 
-    await press(/^Renew/);
+    await pressControl(/^Renew/);
 
     expectText('$59.99');
     expectText(KILL_SWITCH_HINT);
   });
 
   it('names the kill switch as the reason why the store is unreachable', async () => {
-    await press(/^Renew/);
+    await pressControl(/^Renew/);
 
     expectText(KILL_SWITCH_HINT);
   });
 
   it('loads the prices once a free location is connected', async () => {
-    await press(/^Renew/);
+    await pressControl(/^Renew/);
 
-    await press('Use a free location');
-    await elapse(HANDSHAKE_MS);
-    await elapse();
+    await pressControl('Use a free location');
+    await advanceClock(HANDSHAKE_MS);
+    await advanceClock();
 
     expect(getButton('Subscribe')).toBeEnabled();
   });

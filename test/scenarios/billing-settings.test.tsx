@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { PRODUCT_IDS } from '../../src/billing/billing-service';
 import { respondWithJson } from '../fake-api';
-import { applyChange, expectText, press, renderApp } from '../render-app';
+import { applyChange, expectText, pressControl, renderApp } from '../render-app';
 import { createStoreDevice } from '../store-device';
 
 async function openSettings(options = {}) {
@@ -21,7 +21,7 @@ it('shows the renewal date to a subscriber', async () => {
 it("opens the store's subscription page on Manage", async () => {
   const manage = jest.spyOn(await openSettings({ isSubscribed: true }), 'manage');
 
-  await press(/Manage/);
+  await pressControl(/Manage/);
 
   expect(manage).toHaveBeenCalledTimes(1);
 });
@@ -30,7 +30,7 @@ it("says when the store's subscription page does not open", async () => {
   const billing = await openSettings({ isSubscribed: true });
   billing.isReachable = false;
 
-  await press(/Manage/);
+  await pressControl(/Manage/);
 
   expectText("Can't reach the store");
 });
@@ -38,7 +38,7 @@ it("says when the store's subscription page does not open", async () => {
 it('opens the Paywall on Upgrade', async () => {
   await openSettings();
 
-  await press(/Upgrade/);
+  await pressControl(/Upgrade/);
 
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ it('restores a subscription', async () => {
   const billing = await openSettings();
   billing.addTransaction(PRODUCT_IDS.yearly);
 
-  await press('Restore purchases');
+  await pressControl('Restore purchases');
 
   expectText('Duskway Plus');
 });
@@ -55,7 +55,7 @@ it('restores a subscription', async () => {
 it('says when there is nothing to restore', async () => {
   await openSettings();
 
-  await press('Restore purchases');
+  await pressControl('Restore purchases');
 
   expectText('Nothing to restore');
 });

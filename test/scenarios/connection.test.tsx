@@ -5,15 +5,15 @@ import { CELLULAR, createWifi, OFFLINE } from '../fake-services';
 import { HANDSHAKE_MS } from '../fake-vpn-service';
 import { FRANKFURT, TOKYO } from '../locations';
 import {
+  advanceClock,
   applyChange,
   chooseLocation,
-  elapse,
   expectNoText,
   expectStatus,
   expectText,
   getConnectButton,
-  press,
   pressConnectButton,
+  pressControl,
   relaunchApp,
   renderApp,
 } from '../render-app';
@@ -29,12 +29,12 @@ it('reconnects after 60 s offline, with Disconnect enabled throughout', async ()
 
   await applyChange(() => device.setNetwork(OFFLINE));
   for (let step = 0; step < 6; step++) {
-    await elapse(10_000);
+    await advanceClock(10_000);
     expect(getConnectButton()).toHaveAccessibleName('Reconnecting. Disconnect');
     expect(getConnectButton()).toBeEnabled();
   }
   await applyChange(() => device.setNetwork(createWifi('Home')));
-  await elapse(HANDSHAKE_MS);
+  await advanceClock(HANDSHAKE_MS);
 
   expectStatus('Connected');
 });
@@ -48,9 +48,9 @@ describe('ten quick changes', () => {
 
     for (let step = 0; step < 10; step++) {
       await chooseLocation(step % 2 === 0 ? 'Frankfurt' : 'Tokyo');
-      await elapse(step * 100);
+      await advanceClock(step * 100);
     }
-    await elapse(5_000);
+    await advanceClock(5_000);
 
     expectStatus('Connected');
     expect(device.vpn.getRoute()).toEqual({ via: 'tunnel', hostname: TOKYO.hostname });
@@ -61,8 +61,8 @@ describe('ten quick changes', () => {
     const device = await createConnectedDevice({ platform, preferences: { blockTrackers: true } });
     await renderApp(device, '/settings');
 
-    for (let step = 0; step < 10; step++) await press(/^Block ads and trackers/, 'switch');
-    await elapse(HANDSHAKE_MS);
+    for (let step = 0; step < 10; step++) await pressControl(/^Block ads and trackers/, 'switch');
+    await advanceClock(HANDSHAKE_MS);
 
     expect(device.vpn.dialledEndpoints.at(-1).username).toBe('user1+filter');
     expect(device.statusHistory.slice(2)).toEqual(['connected', 'connecting', 'connected']);
@@ -75,7 +75,7 @@ it('reconnects when the tunnel drops on mobile data', async () => {
 
   await applyChange(() => device.vpn.dropTunnel());
   expectText('Attempt 1 of 3');
-  await elapse(2_000 + HANDSHAKE_MS);
+  await advanceClock(2_000 + HANDSHAKE_MS);
 
   expectStatus('Connected');
 });
@@ -83,7 +83,7 @@ it('reconnects when the tunnel drops on mobile data', async () => {
 describe('after a relaunch with the tunnel up', () => {
   it('shows Connected with the original timer', async () => {
     const device = await createConnectedDevice({ platform });
-    await elapse(125_000);
+    await advanceClock(125_000);
 
     await relaunchApp(device);
 
@@ -98,7 +98,7 @@ describe('after a relaunch with the tunnel up', () => {
     for (let cycle = 0; cycle < 5; cycle++) {
       await pressConnectButton();
       await pressConnectButton();
-      await elapse(HANDSHAKE_MS);
+      await advanceClock(HANDSHAKE_MS);
     }
 
     const expectedCycle = ['disconnecting', 'disconnected', 'connecting', 'connected'];
@@ -119,7 +119,7 @@ describe.each([
 
   it('cancels', async () => {
     await startConnecting();
-    await elapse(5_000);
+    await advanceClock(5_000);
 
     await pressConnectButton();
 
@@ -129,9 +129,9 @@ describe.each([
   it('says at 20 s that the network may block VPNs, and offers another location', async () => {
     await startConnecting();
 
-    await elapse(20_000);
+    await advanceClock(20_000);
     expectText(/network may block VPNs/);
-    await press('Other location');
+    await pressControl('Other location');
 
     expectText('Locations');
   });
@@ -142,13 +142,13 @@ it('explains a captive portal, offers a pause, and then reconnects', async () =>
   await renderApp(device);
   device.vpn.getGatewayResponse = () => 'drop';
   await applyChange(() => device.setNetwork(createWifi('Hotel')));
-  await elapse(40_000);
+  await advanceClock(40_000);
   expectText('This Wi-Fi may need a sign-in');
 
-  await press('Pause');
-  await press('5 minutes');
+  await pressControl('Pause');
+  await pressControl('5 minutes');
   device.vpn.getGatewayResponse = () => 'accept';
-  await elapse(5 * 60_000 + HANDSHAKE_MS);
+  await advanceClock(5 * 60_000 + HANDSHAKE_MS);
 
   expectStatus('Connected');
 });
@@ -164,7 +164,7 @@ describe('with "Home" trusted', () => {
     await renderApp(device);
 
     await applyChange(() => device.setNetwork(createWifi(ssid)));
-    await elapse(HANDSHAKE_MS);
+    await advanceClock(HANDSHAKE_MS);
 
     expectStatus(expectedStatus);
   });
@@ -173,7 +173,7 @@ describe('with "Home" trusted', () => {
     const device = await createOnboardedDevice({ platform, preferences });
     await renderApp(device);
     await applyChange(() => device.setNetwork({ type: 'wifi', ssid: null }));
-    await elapse(HANDSHAKE_MS);
+    await advanceClock(HANDSHAKE_MS);
 
     await pressConnectButton();
 
@@ -184,14 +184,14 @@ describe('with "Home" trusted', () => {
 it('keeps the countdown of a pause across a relaunch, and reconnects at its end', async () => {
   const device = await createConnectedDevice({ platform });
   await renderApp(device);
-  await press('Pause');
-  await press('5 minutes');
-  await elapse(59_500);
+  await pressControl('Pause');
+  await pressControl('5 minutes');
+  await advanceClock(59_500);
 
   await relaunchApp(device);
   expectText(/^Resumes in \W?04:0[01]/);
   expectText('Your traffic is unprotected');
-  await elapse(241_000 + HANDSHAKE_MS);
+  await advanceClock(241_000 + HANDSHAKE_MS);
 
   expectStatus('Connected');
 });
@@ -204,11 +204,11 @@ it('discards the late lookup of the previous location', async () => {
     const delayMs = result.serverId === FRANKFURT.id ? 0 : 8_000;
     return new Promise((resolve) => setTimeout(() => resolve(respondWithJson(result)), delayMs));
   };
-  await elapse(3_000);
+  await advanceClock(3_000);
 
   await chooseLocation('Frankfurt');
-  await elapse(10_000);
-  await press(/^Geo IP/);
+  await advanceClock(10_000);
+  await pressControl(/^Geo IP/);
 
   expectText('Germany');
   expectNoText('Canada');

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { expectStatus, press, renderApp } from '../render-app';
+import { expectStatus, pressControl, renderApp } from '../render-app';
 import { createOnboardedDevice } from '../test-device';
 
 it.each([
@@ -10,7 +10,7 @@ it.each([
 ])('returns from a link to %s to Home', async (path, buttonName) => {
   await renderApp(await createOnboardedDevice({ platform: Platform.OS }), path);
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expectStatus('Disconnected');
 });

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { neverRespond, respondWithJson } from '../fake-api';
@@ -6,18 +7,23 @@ import { createWifi, OFFLINE } from '../fake-services';
 import { HANDSHAKE_MS } from '../fake-vpn-service';
 import { FRANKFURT, PARIS, TORONTO } from '../locations';
 import {
+  advanceClock,
   applyChange,
-  elapse,
   expectNoText,
   expectStatus,
   expectText,
   getConnectButton,
-  press,
   pressConnectButton,
+  pressControl,
   relaunchApp,
   renderApp,
 } from '../render-app';
 import { createConnectedDevice, createOnboardedDevice } from '../test-device';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(),
+}));
 
 const platform = Platform.OS;
 
@@ -40,9 +46,39 @@ it('announces each status of a connect to the screen reader', async () => {
   announce.mockClear();
 
   await pressConnectButton();
-  await elapse(HANDSHAKE_MS);
+  await advanceClock(HANDSHAKE_MS);
 
   expect(announce.mock.calls.map(([message]) => message)).toEqual(['Connecting', 'Connected']);
+});
+
+it.each([
+  ['accept', 'success'],
+  ['drop', 'error'],
+] as const)(
+  'follows the gateway response %s with one %s haptic',
+  async (response, expectedType) => {
+    const device = await createOnboardedDevice({ platform });
+    device.vpn.getGatewayResponse = () => response;
+    await renderApp(device);
+    jest.mocked(notificationAsync).mockClear();
+
+    await pressConnectButton();
+    await advanceClock(20_000);
+
+    expect(jest.mocked(notificationAsync).mock.calls).toEqual([[expectedType]]);
+  },
+);
+
+it.each([5, 15, 60])('resumes a pause of %i minutes at its end', async (minutes) => {
+  await renderApp(await createConnectedDevice({ platform }));
+  await pressControl('Pause');
+
+  await pressControl(`${minutes} minutes`);
+
+  await advanceClock(minutes * 60_000 - 1_000);
+  expectStatus('Paused');
+  await advanceClock(1_000 + HANDSHAKE_MS);
+  expectStatus('Connected');
 });
 
 it('disables Connect without a network', async () => {
@@ -72,7 +108,7 @@ it('asks to try later after a second authentication failure', async () => {
   await renderApp(device);
 
   await pressConnectButton();
-  await elapse(5_000);
+  await advanceClock(5_000);
 
   expectText("Couldn't authenticate, try again later");
 });
@@ -83,7 +119,7 @@ it('warns when the tunnel is up and the address is not ours', async () => {
     respondWithJson({ ...device.api.lookUpAddress(), serverId: null });
   await renderApp(device);
 
-  await elapse(3_000);
+  await advanceClock(3_000);
 
   expectText('Exposed');
   expectText('Your address may be exposed');
@@ -96,8 +132,8 @@ it('moves to a free location after a lapse, when the user chooses so', async () 
   await relaunchApp(device);
   expectText('Your Plus plan has ended');
 
-  await press('Use a free location');
-  await elapse(HANDSHAKE_MS);
+  await pressControl('Use a free location');
+  await advanceClock(HANDSHAKE_MS);
 
   expectStatus('Connected');
   expectText('Toronto');
@@ -110,7 +146,7 @@ it('does not show Connected after a refund, although the gateway still accepts',
   device.api.isSubscribed = false;
 
   await relaunchApp(device);
-  await elapse(HANDSHAKE_MS);
+  await advanceClock(HANDSHAKE_MS);
 
   expect(device.vpn.status.tunnel).toBe('connected');
   expectStatus('Error');
@@ -124,8 +160,8 @@ it('trusts the network and disconnects when auto-connect would reconnect', async
   );
   await pressConnectButton();
 
-  await press('Trust this network');
-  await elapse(10_000);
+  await pressControl('Trust this network');
+  await advanceClock(10_000);
 
   expectStatus('Disconnected');
 });
@@ -136,15 +172,15 @@ describe('when the iOS kill switch blocks a renewal', () => {
     jest.setSystemTime(Date.now() + 181 * millisecondsInDay);
     await renderApp(device);
     await applyChange(() => device.vpn.dropTunnel());
-    await elapse(5_000);
+    await advanceClock(5_000);
     return device;
   }
 
   it('renews after the user confirms', async () => {
     await renderBlockedDevice();
 
-    await press('Renew now');
-    await elapse(5_000);
+    await pressControl('Renew now');
+    await advanceClock(5_000);
 
     expectStatus('Connected');
   });
@@ -153,7 +189,7 @@ describe('when the iOS kill switch blocks a renewal', () => {
     const device = await renderBlockedDevice();
     device.askConfirmation.mockResolvedValue(false);
 
-    await press('Renew now');
+    await pressControl('Renew now');
 
     expect(device.vpn.getRoute().via).toBe('none');
   });

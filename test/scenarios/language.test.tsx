@@ -8,7 +8,7 @@ import {
   expectStatus,
   expectText,
   getConnectButton,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
 } from '../render-app';
@@ -27,9 +27,9 @@ function setSystemLanguage(languageTag: string): void {
 
 /** Starts on Home in English, and ends on the Language screen. */
 async function chooseLanguage(languageName: string): Promise<void> {
-  await press('Settings');
-  await press(/^Language/);
-  await press(languageName, 'radio');
+  await pressControl('Settings');
+  await pressControl(/^Language/);
+  await pressControl(languageName, 'radio');
 }
 
 /** Returns the `direction` style that the connect button inherits. */

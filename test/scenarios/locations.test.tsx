@@ -3,11 +3,12 @@ import { Platform } from 'react-native';
 
 import { CLIENT_ADDRESS, respondWithPortalPage } from '../fake-api';
 import { OFFLINE } from '../fake-services';
+import { createLocation, LOCATIONS } from '../locations';
 import {
   applyChange,
   expectNoText,
   expectText,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
 } from '../render-app';
@@ -20,9 +21,52 @@ it('shows the cached list offline', async () => {
   await applyChange(() => device.setNetwork(OFFLINE));
   await relaunchApp(device);
 
-  await press(/^Change location/);
+  await pressControl(/^Change location/);
 
   expectText('Frankfurt');
+});
+
+it('groups the locations by region', async () => {
+  await renderApp(await createOnboardedDevice({ platform }), '/locations');
+
+  const texts = screen.getAllByText(/^(North America|Europe|Other|Toronto|Frankfurt|Tokyo)$/);
+
+  expect(texts.map(({ children }) => children.join(''))).toEqual([
+    'North America',
+    'Toronto',
+    'Europe',
+    'Frankfurt',
+    'Other',
+    'Tokyo',
+  ]);
+});
+
+describe('pull to refresh', () => {
+  async function pullToRefresh(): Promise<void> {
+    const [list] = screen.container.queryAll(({ props }) => props.refreshControl);
+    await applyChange(() => void list.props.refreshControl.props.onRefresh());
+  }
+
+  it('reloads the list', async () => {
+    const device = await createOnboardedDevice({ platform });
+    await renderApp(device, '/locations');
+    device.api.locations = [...LOCATIONS, createLocation('gb-london', { city: 'London' })];
+
+    await pullToRefresh();
+
+    expectText('London');
+  });
+
+  it('reports a failure and keeps the list', async () => {
+    const device = await createOnboardedDevice({ platform });
+    await renderApp(device, '/locations');
+    device.api.interceptor = respondWithPortalPage;
+
+    await pullToRefresh();
+
+    expectText("Couldn't refresh. Showing the saved list.");
+    expectText('Frankfurt');
+  });
 });
 
 it('filters the list while the user types', async () => {
@@ -36,10 +80,10 @@ it('filters the list while the user types', async () => {
 it('pins a favourite under Suggested, also after a relaunch', async () => {
   const device = await createOnboardedDevice({ platform });
   await renderApp(device, '/locations');
-  await press('Favourite: Tokyo', 'checkbox');
+  await pressControl('Favourite: Tokyo', 'checkbox');
 
   await relaunchApp(device);
-  await press(/^Change location/);
+  await pressControl(/^Change location/);
 
   const [firstRow, secondRow] = screen.getAllByRole('radio');
   expect(firstRow).toHaveAccessibleName(/^Suggested/);
@@ -60,7 +104,7 @@ describe('behind a captive portal', () => {
     const device = await renderBehindPortal('/locations');
 
     device.api.interceptor = null;
-    await press('Retry');
+    await pressControl('Retry');
 
     expectNoText("Can't load locations");
     expectText('Frankfurt');
@@ -71,7 +115,7 @@ describe('behind a captive portal', () => {
     expectText('Lookup failed');
 
     device.api.interceptor = null;
-    await press('Retry');
+    await pressControl('Retry');
 
     expectText(CLIENT_ADDRESS);
   });

@@ -6,7 +6,7 @@ import * as meter from '../../src/ui/meter';
 import { FakeAliasApi } from '../fake-alias-api';
 import { API_URL, respondWithError } from '../fake-api';
 import { OFFLINE } from '../fake-services';
-import { applyChange, expectText, press, renderApp } from '../render-app';
+import { applyChange, expectText, pressControl, renderApp } from '../render-app';
 import { createConnectedDevice, type TestDevice } from '../test-device';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
@@ -48,7 +48,7 @@ describe('What we store', () => {
     ['Privacy policy', '/privacy'],
     ['Terms of use', '/terms'],
   ])('opens %s', async (name, path) => {
-    await press(name);
+    await pressControl(name);
     expect(openBrowserAsync).toHaveBeenLastCalledWith(`${API_URL}${path}`);
   });
 });
@@ -57,7 +57,7 @@ describe('Delete my data', () => {
   beforeEach(() => renderApp(device, '/stored-data'));
 
   it('deletes the device with its aliases, and returns to onboarding', async () => {
-    await press('Delete my data');
+    await pressControl('Delete my data');
 
     expect(deletionQueries).toEqual(['?keepAliases=false']);
     expect(device.vpn.profile).toBeNull();
@@ -65,13 +65,13 @@ describe('Delete my data', () => {
   });
 
   it('warns that aliases are deleted and that the subscription continues', async () => {
-    await press('Delete my data');
+    await pressControl('Delete my data');
     expect(getConfirmationMessage()).toMatch(/aliases will be deleted.*subscription continues/s);
   });
 
   it('keeps the aliases on request', async () => {
-    await press('Keep my aliases', 'switch');
-    await press('Delete my data');
+    await pressControl('Keep my aliases', 'switch');
+    await pressControl('Delete my data');
 
     expect(getConfirmationMessage()).toContain('aliases will keep forwarding');
     expect(deletionQueries).toEqual(['?keepAliases=true']);
@@ -79,25 +79,25 @@ describe('Delete my data', () => {
 
   it('changes nothing without confirmation', async () => {
     device.askConfirmation.mockResolvedValue(false);
-    await press('Delete my data');
+    await pressControl('Delete my data');
     expect(deletionQueries).toEqual([]);
     expect(device.connection.status).toBe('connected');
   });
 
   it('keeps the VPN profile while offline', async () => {
     await applyChange(() => device.network.setState(OFFLINE));
-    await press('Delete my data');
+    await pressControl('Delete my data');
     expectText("You're offline");
     expect(device.vpn.profile).not.toBeNull();
   });
 
   it('succeeds on Retry after a server failure', async () => {
     device.api.interceptor = () => respondWithError(503, 'unavailable');
-    await press('Delete my data');
+    await pressControl('Delete my data');
     expectText("Couldn't delete your data");
     device.api.interceptor = null;
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(deletionQueries).toHaveLength(1);
     expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();

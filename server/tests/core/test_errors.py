@@ -2,8 +2,8 @@ import json
 
 import pytest
 
-from duskway.body_limit import MAX_BODY_BYTES
-
+# deploy/api/etc/nginx/nginx.conf has the same limit.
+MAX_BODY_BYTES = 64 * 1024
 JSON_HEADERS = {"Content-Type": "application/json"}
 COUNTS = json.dumps({"counts": [{"event": "app_opened", "count": 1}]}).encode()
 

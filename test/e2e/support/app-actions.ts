@@ -15,7 +15,7 @@ export async function completeOnboarding(page: Page): Promise<void> {
 }
 
 /** Buys the yearly plan. Starts and ends on Home. */
-export async function subscribe(page: Page): Promise<void> {
+export async function purchaseSubscription(page: Page): Promise<void> {
   await getButton(page, /^Free plan/).click();
   await getButton(page, 'Subscribe').click();
   await expect(getButton(page, /^Plus plan/)).toBeVisible();
