@@ -6,6 +6,7 @@ import pytest
 
 from testbed.app import build_app, launch_app
 from testbed.gateway import BLOCKED_HOSTNAME
+from testbed.ike_client import Credential
 from testbed.latency import add_latency
 from testbed.leaks import PacketCounts
 from testbed.traffic import fetch_exit_address, is_resolvable
@@ -23,12 +24,20 @@ def build_directory(network):
 
 
 @pytest.fixture
-def app(network, api, phone, build_directory):
+def app(network, api, phone, build_directory, gateway, ipv4_only_gateway):
+    earlier_usernames = list_usernames(api)
     with (
         add_latency(network.isp, phone.host, ROUND_TRIP_SECONDS),
         launch_app(phone, build_directory, api.url) as app,
     ):
         app.complete_onboarding()
+        (username,) = wait_until(
+            lambda: list_usernames(api) - earlier_usernames, "the app has a credential"
+        )
+        # The agents may still be reconnecting after a test that stopped the API.
+        credential = Credential(username, password="")
+        gateway.wait_for_credential(credential)
+        ipv4_only_gateway.wait_for_credential(credential)
         yield app
 
 
@@ -69,6 +78,10 @@ def switch_location(app, phone):
             app.choose_location("Frankfurt")
 
     return switch_location
+
+
+def list_usernames(api):
+    return set(api.postgres.execute("SELECT username FROM credentials"))
 
 
 @contextmanager
