@@ -16,7 +16,7 @@ from tests.subscriptions.helpers import get_error
 
 
 @pytest.fixture
-async def stranger(app, client):
+async def other_subscriber(app, client):
     async with open_subscriber_client(app, client) as device:
         yield device
 
@@ -92,9 +92,9 @@ async def test_repeated_id_returns_the_alias_at_limit(subscriber):
     assert await create_alias(subscriber, id=aliases[-1]["id"]) == aliases[-1]
 
 
-async def test_another_owners_id_creates_a_separate_alias(subscriber, stranger):
+async def test_another_owners_id_creates_a_separate_alias(subscriber, other_subscriber):
     alias = await create_alias(subscriber)
-    assert (await create_alias(stranger, id=alias["id"]))["alias"] != alias["alias"]
+    assert (await create_alias(other_subscriber, id=alias["id"]))["alias"] != alias["alias"]
 
 
 async def test_post_that_arrives_after_its_delete_creates_nothing(subscriber):
@@ -126,9 +126,11 @@ async def test_patch_changes_only_the_given_field(subscriber, change):
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-async def test_another_owners_alias_returns_404(subscriber, stranger, method):
+async def test_another_owners_alias_returns_404(subscriber, other_subscriber, method):
     alias = await create_alias(subscriber)
-    response = await stranger.request(method, f"/aliases/{alias['id']}", json={"enabled": False})
+    response = await other_subscriber.request(
+        method, f"/aliases/{alias['id']}", json={"enabled": False}
+    )
     assert get_error(response) == (404, "alias_not_found")
     assert await list_aliases(subscriber) == [alias]
 

@@ -31,7 +31,7 @@ async def alias(subscriber):
 
 
 @pytest.fixture
-def forward(smtp, alias, relay):
+def forward_message(smtp, alias, relay):
     async def forward_message(headers, body=b"Hello\r\n", sender=AUTHOR):
         """Send a message to the alias, and return what the relay received for it, if anything."""
         relay.deliveries.clear()

@@ -30,38 +30,41 @@ async def get_policy_action(ports, recipient):
         return (await reader.readuntil(b"\n\n")).decode().strip().removeprefix("action=")
 
 
-async def test_mail_reaches_the_destination(forward):
-    assert (await forward({})).recipient == DESTINATION
+async def test_mail_reaches_the_destination(forward_message):
+    assert (await forward_message({})).recipient == DESTINATION
 
 
-async def test_from_shows_the_author_behind_a_reverse_alias(forward):
-    [author] = (await forward({})).message["From"].addresses
+async def test_from_shows_the_author_behind_a_reverse_alias(forward_message):
+    [author] = (await forward_message({})).message["From"].addresses
     assert (author.display_name, author.domain) == ("Alice (alice at sender.example)", DOMAIN)
 
 
-async def test_author_keeps_one_reverse_alias(forward):
-    first, second = await forward({}), await forward({"From": "alice@SENDER.example"})
+async def test_author_keeps_one_reverse_alias(forward_message):
+    first, second = (
+        await forward_message({}),
+        await forward_message({"From": "alice@SENDER.example"}),
+    )
     assert first.get_addresses("From") == second.get_addresses("From")
 
 
 @pytest.mark.parametrize("headers", [{"From": None}, {"FROM": "second@sender.example"}])
-async def test_author_is_marked_unverified_without_a_single_from(forward, headers):
-    [author] = (await forward(headers)).message["From"].addresses
+async def test_author_is_marked_unverified_without_a_single_from(forward_message, headers):
+    [author] = (await forward_message(headers)).message["From"].addresses
     assert author.display_name == "Unverified sender (alice at sender.example)"
 
 
-async def test_message_without_any_author_is_forwarded(forward):
-    delivery = await forward({"From": "MAILER-DAEMON"}, sender="")
+async def test_message_without_any_author_is_forwarded(forward_message):
+    delivery = await forward_message({"From": "MAILER-DAEMON"}, sender="")
     assert delivery.get_addresses("From") == [NO_REPLY]
 
 
-async def test_another_alias_in_cc_gets_a_reverse_alias(forward):
-    [address] = (await forward({"Cc": f"calm.otter123456@{DOMAIN}"})).get_addresses("Cc")
+async def test_another_alias_in_cc_gets_a_reverse_alias(forward_message):
+    [address] = (await forward_message({"Cc": f"calm.otter123456@{DOMAIN}"})).get_addresses("Cc")
     assert address.startswith("r-")
 
 
-async def test_calendar_invitation_keeps_its_body(forward):
-    assert (await forward(CALENDAR_HEADERS, CALENDAR_BODY)).body == CALENDAR_BODY
+async def test_calendar_invitation_keeps_its_body(forward_message):
+    assert (await forward_message(CALENDAR_HEADERS, CALENDAR_BODY)).body == CALENDAR_BODY
 
 
 async def test_smime_signature_still_verifies(smtp, alias, relay, tmp_path):
@@ -76,19 +79,21 @@ async def test_alias_matches_in_any_case(smtp, alias, relay):
     assert relay.deliveries[0].recipient == DESTINATION
 
 
-async def test_disabled_alias_accepts_and_drops(subscriber, alias, forward):
+async def test_disabled_alias_accepts_and_drops(subscriber, alias, forward_message):
     await set_enabled(subscriber, alias, False)
-    assert await forward({}) is None
+    assert await forward_message({}) is None
 
 
-async def test_deleted_alias_is_refused_at_rcpt(subscriber, alias, forward):
+async def test_deleted_alias_is_refused_at_rcpt(subscriber, alias, forward_message):
     await subscriber.delete(f"/aliases/{alias['id']}")
     with pytest.raises(SMTPRecipientsRefused, match="550"):
-        await forward({})
+        await forward_message({})
 
 
-async def test_reverse_aliases_are_deleted_with_their_alias(subscriber, alias, forward, session):
-    await forward({})
+async def test_reverse_aliases_are_deleted_with_their_alias(
+    subscriber, alias, forward_message, session
+):
+    await forward_message({})
     await subscriber.delete(f"/aliases/{alias['id']}")
     assert await session.scalar(select(func.count(ReverseAlias.token))) == 0
 
@@ -109,47 +114,49 @@ async def test_unknown_recipient_is_refused_at_rcpt(smtp, recipient):
         await smtp.sendmail(AUTHOR, [recipient], build_message({}), mail_options=["SMTPUTF8"])
 
 
-async def test_relay_refusal_defers_without_naming_the_destination(forward, relay):
+async def test_relay_refusal_defers_without_naming_the_destination(forward_message, relay):
     relay.refused_recipients.add(DESTINATION)
     with pytest.raises(SMTPDataError) as deferral:
-        await forward({})
+        await forward_message({})
     assert deferral.value.code == 451
     assert "inbox.example" not in deferral.value.message
 
 
-async def test_database_outage_defers(forward, database_url):
+async def test_database_outage_defers(forward_message, database_url):
     async with block_database(database_url):
         with pytest.raises(SMTPRecipientsRefused, match="451"):
-            await forward({})
+            await forward_message({})
 
 
-async def test_bounce_from_the_destination_is_not_relayed(forward, smtp, relay):
-    return_path = (await forward({})).sender
+async def test_bounce_from_the_destination_is_not_relayed(forward_message, smtp, relay):
+    return_path = (await forward_message({})).sender
     await smtp.sendmail("", [return_path], build_message({}, f"{DESTINATION} is full".encode()))
     assert relay.deliveries == []
 
 
-async def test_loop_through_two_aliases_stops(subscriber, alias, forward, smtp, relay):
+async def test_loop_through_two_aliases_stops(subscriber, alias, forward_message, smtp, relay):
     second_alias = await create_alias(subscriber, destination="second@inbox.example")
-    await smtp.sendmail(DESTINATION, [second_alias["alias"]], (await forward({})).content)
+    await smtp.sendmail(DESTINATION, [second_alias["alias"]], (await forward_message({})).content)
     with pytest.raises(SMTPDataError, match=r"5\.4\.6"):
         await smtp.sendmail("second@inbox.example", [alias["alias"]], relay.deliveries[0].content)
 
 
-async def test_rate_limit_defers_until_the_next_hour(forward):
+async def test_rate_limit_defers_until_the_next_hour(forward_message):
     hour_start = datetime.now(UTC).replace(minute=0)
     with time_machine.travel(hour_start) as clock:
         for _ in range(5):
-            await forward({})
+            await forward_message({})
         with pytest.raises(SMTPRecipientsRefused, match="451"):
-            await forward({})
+            await forward_message({})
         clock.shift(timedelta(hours=1))
-        assert await forward({})
+        assert await forward_message({})
 
 
-async def test_mail_past_the_reverse_alias_limit_arrives_without_one(forward, monkeypatch):
+async def test_mail_past_the_reverse_alias_limit_arrives_without_one(forward_message, monkeypatch):
     monkeypatch.setattr("duskway.mail.directory.MAX_REVERSE_ALIAS_COUNT", 1)
-    author, copied = (await forward({"Cc": "bob@sender.example"})).get_addresses("From", "Cc")
+    author, copied = (await forward_message({"Cc": "bob@sender.example"})).get_addresses(
+        "From", "Cc"
+    )
     assert author.startswith("r-")
     assert copied == NO_REPLY
 
@@ -162,9 +169,9 @@ async def test_message_over_the_size_limit_is_refused(smtp, alias):
         await smtp.data(b"x" * 36_000_000)
 
 
-async def test_oversized_header_section_is_refused(forward):
+async def test_oversized_header_section_is_refused(forward_message):
     with pytest.raises(SMTPDataError, match="554"):
-        await forward({"X-Filler": "x" * 300_000})
+        await forward_message({"X-Filler": "x" * 300_000})
 
 
 async def test_policy_lets_an_alias_through(ports, alias):

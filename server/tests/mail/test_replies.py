@@ -25,8 +25,8 @@ def send_reply(smtp, relay):
 
 
 @pytest.fixture
-async def reverse_aliases(forward):
-    return (await forward({})).get_addresses("From")
+async def reverse_aliases(forward_message):
+    return (await forward_message({})).get_addresses("From")
 
 
 async def test_reply_comes_from_the_alias(send_reply, reverse_aliases, alias):
@@ -39,27 +39,29 @@ async def test_reply_comes_from_the_alias(send_reply, reverse_aliases, alias):
     "address",
     ["list+a=b@sender.example", "CaseKept@sender.example", '"a b"@sender.example', "zoë@é.example"],
 )
-async def test_reply_reaches_exactly_the_reply_to_address(forward, send_reply, address):
-    recipients = (await forward({"Reply-To": address})).get_addresses("Reply-To")
+async def test_reply_reaches_exactly_the_reply_to_address(forward_message, send_reply, address):
+    recipients = (await forward_message({"Reply-To": address})).get_addresses("Reply-To")
     [reply] = await send_reply(recipients, {})
     assert reply.recipient == address
 
 
-async def test_reply_all_reaches_each_outsider_and_not_the_owner(forward, send_reply):
-    outsiders = ["bob@sender.example", "carol@other.example"]
-    forwarded = await forward({"Cc": ", ".join(outsiders)})
+async def test_reply_all_reaches_each_external_recipient_and_not_the_owner(
+    forward_message, send_reply
+):
+    external_recipients = ["bob@sender.example", "carol@other.example"]
+    forwarded = await forward_message({"Cc": ", ".join(external_recipients)})
     replies = await send_reply(forwarded.get_addresses("From", "To", "Cc"), {})
-    assert sorted(reply.recipient for reply in replies) == [AUTHOR, *outsiders]
+    assert sorted(reply.recipient for reply in replies) == [AUTHOR, *external_recipients]
 
 
-async def test_reply_all_lists_the_real_addresses(forward, send_reply):
-    forwarded = await forward({"Cc": "bob@sender.example"})
+async def test_reply_all_lists_the_real_addresses(forward_message, send_reply):
+    forwarded = await forward_message({"Cc": "bob@sender.example"})
     replies = await send_reply(forwarded.get_addresses("From", "To", "Cc"), {})
     assert replies[0].get_addresses("To") == [AUTHOR, "bob@sender.example"]
 
 
-async def test_blind_copy_stays_hidden(forward, send_reply):
-    recipients = (await forward({"Cc": "bob@sender.example"})).get_addresses("From", "Cc")
+async def test_blind_copy_stays_hidden(forward_message, send_reply):
+    recipients = (await forward_message({"Cc": "bob@sender.example"})).get_addresses("From", "Cc")
     replies = await send_reply(recipients, {"To": recipients[0]})
     assert [b"bob@" in reply.content for reply in replies] == [False, False]
 

@@ -48,13 +48,13 @@ def owner(create_owner):
 
 
 @pytest.fixture(scope="module")
-def stranger(network):
+def external_host(network):
     """A host that no domain's SPF record lists."""
-    return network.add_host("stranger", has_ipv6=False)
+    return network.add_host("external", has_ipv6=False)
 
 
 @pytest.fixture
-def forward(mail_host, provider, owner):
+def forward_message(mail_host, provider, owner):
     def forward_message(headers, body=b"Hello\r\n"):
         content = build_message({"To": owner.alias} | headers, body)
         mail_host.send_mail(AUTHOR, [owner.alias], content)

@@ -34,29 +34,31 @@ def get_rcpt_code(mail_host, recipient):
         return client.rcpt(recipient)[0]
 
 
-def test_forwarded_mail_has_a_valid_dkim_signature(mail_host, forward):
-    assert mail_host.verify_dkim(forward({}).content)
+def test_forwarded_mail_has_a_valid_dkim_signature(mail_host, forward_message):
+    assert mail_host.verify_dkim(forward_message({}).content)
 
 
-def test_dkim_verifier_rejects_a_changed_subject(mail_host, forward):
-    assert not mail_host.verify_dkim(forward({}).content.replace(b"Your order", b"My order"))
+def test_dkim_verifier_rejects_a_changed_subject(mail_host, forward_message):
+    assert not mail_host.verify_dkim(
+        forward_message({}).content.replace(b"Your order", b"My order")
+    )
 
 
-def test_forwarded_mail_aligns_with_the_alias_domain(forward):
-    delivery = forward({})
+def test_forwarded_mail_aligns_with_the_alias_domain(forward_message):
+    delivery = forward_message({})
     assert delivery.message["From"].addresses[0].domain == ALIAS_DOMAIN
     assert delivery.sender.endswith(f"@{ALIAS_DOMAIN}")
 
 
-def test_calendar_invitation_keeps_its_body(mail_host, forward):
-    delivery = forward(CALENDAR_HEADERS, CALENDAR_BODY)
+def test_calendar_invitation_keeps_its_body(mail_host, forward_message):
+    delivery = forward_message(CALENDAR_HEADERS, CALENDAR_BODY)
     assert delivery.body == CALENDAR_BODY
     assert mail_host.verify_dkim(delivery.content)
 
 
-def test_raw_8bit_headers_arrive_signed(mail_host, forward):
+def test_raw_8bit_headers_arrive_signed(mail_host, forward_message):
     name = "Иван".encode("koi8-r").decode(errors="surrogateescape")
-    delivery = forward({"From": f"{name} <{AUTHOR}>", "Subject": "Café\r\n\tfolded"})
+    delivery = forward_message({"From": f"{name} <{AUTHOR}>", "Subject": "Café\r\n\tfolded"})
     assert "Subject: Café\r\n\tfolded\r\n".encode() in delivery.content
     assert "Иван".encode("koi8-r") in delivery.content
     assert mail_host.verify_dkim(delivery.content)
@@ -67,8 +69,8 @@ def test_smime_signature_still_verifies(mail_host, provider, owner, tmp_path):
     assert verify_smime_message(tmp_path, provider.wait_for_delivery(owner.destination).content)
 
 
-def test_pgp_signature_still_verifies(provider, forward):
-    delivery = forward(PGP_HEADERS, build_pgp_body(provider.host))
+def test_pgp_signature_still_verifies(provider, forward_message):
+    delivery = forward_message(PGP_HEADERS, build_pgp_body(provider.host))
     assert verify_pgp_body(provider.host, delivery.body)
 
 
@@ -77,9 +79,9 @@ def test_pgp_verifier_rejects_a_trimmed_line(provider):
     assert not verify_pgp_body(provider.host, body)
 
 
-def test_message_just_under_25_mb_arrives(forward):
+def test_message_just_under_25_mb_arrives(forward_message):
     body = (b"x" * 998 + b"\r\n") * (SIZE_LIMIT // 1000 - 2)
-    assert forward({}, body).body == body
+    assert forward_message({}, body).body == body
 
 
 def test_message_over_25_mb_is_refused(mail_host, owner):
@@ -125,8 +127,8 @@ def test_postmaster_reaches_the_operator(mail_host, provider):
     assert provider.wait_for_delivery("postmaster@operator.example").body == b"Hello\r\n"
 
 
-def test_relay_port_refuses_other_hosts(mail_host, stranger):
-    client = connect_smtp(stranger, mail_host.host.ipv4_address, 10025)
+def test_relay_port_refuses_other_hosts(mail_host, external_host):
+    client = connect_smtp(external_host, mail_host.host.ipv4_address, 10025)
     with client, pytest.raises(smtplib.SMTPRecipientsRefused):
         client.sendmail(AUTHOR, ["someone@inbox.example"], build_message({}))
 
@@ -134,10 +136,10 @@ def test_relay_port_refuses_other_hosts(mail_host, stranger):
 @pytest.mark.parametrize(
     "domain", ["sender.example", "cautious.example", "sampling.example", ALIAS_DOMAIN]
 )
-def test_forged_author_is_refused_before_signing(mail_host, owner, stranger, domain):
+def test_forged_author_is_refused_before_signing(mail_host, owner, external_host, domain):
     content = build_message({"From": f"alice@{domain}"})
     with pytest.raises(smtplib.SMTPDataError, match=r"550.*DMARC"):
-        mail_host.send_mail(f"alice@{domain}", [owner.alias], content, stranger)
+        mail_host.send_mail(f"alice@{domain}", [owner.alias], content, external_host)
 
 
 @pytest.mark.parametrize(
@@ -150,21 +152,23 @@ def test_forged_author_is_refused_before_signing(mail_host, owner, stranger, dom
     ],
     ids=["two addresses", "open comment", "leading comma", "long name"],
 )
-def test_author_that_opendmarc_misreads_is_marked(mail_host, provider, owner, stranger, author):
-    mail_host.send_mail(AUTHOR, [owner.alias], build_message({"From": author}), stranger)
+def test_author_that_opendmarc_misreads_is_marked(
+    mail_host, provider, owner, external_host, author
+):
+    mail_host.send_mail(AUTHOR, [owner.alias], build_message({"From": author}), external_host)
     [shown_author] = provider.wait_for_delivery(owner.destination).message["From"].addresses
     assert shown_author.display_name == "Unverified sender (alice at sender.example)"
 
 
 @pytest.mark.parametrize("domain", ["Sender.example", "no-dmarc.example"])
-def test_author_that_opendmarc_checked_keeps_the_name(forward, domain):
-    [author] = forward({"From": f"Alice <alice@{domain}>"}).message["From"].addresses
+def test_author_that_opendmarc_checked_keeps_the_name(forward_message, domain):
+    [author] = forward_message({"From": f"Alice <alice@{domain}>"}).message["From"].addresses
     assert author.display_name == f"Alice (alice at {domain.lower()})"
 
 
-def test_signed_mail_passes_from_a_host_outside_spf(mail_host, provider, owner, stranger):
+def test_signed_mail_passes_from_a_host_outside_spf(mail_host, provider, owner, external_host):
     content = provider.dkim_key.sign_message(build_message({}), "sender.example")
-    mail_host.send_mail(AUTHOR, [owner.alias], content, stranger)
+    mail_host.send_mail(AUTHOR, [owner.alias], content, external_host)
     assert provider.wait_for_delivery(owner.destination).body == b"Hello\r\n"
 
 
@@ -175,9 +179,11 @@ def test_sender_gets_no_bounce_when_the_destination_answers_550(mail_host, provi
     assert provider.deliveries == []
 
 
-def test_destination_that_forwards_to_its_alias_does_not_loop(mail_host, provider, owner, forward):
+def test_destination_that_forwards_to_its_alias_does_not_loop(
+    mail_host, provider, owner, forward_message
+):
     with mail_host.expect_outcome("loop"):
-        mail_host.send_mail(owner.destination, [owner.alias], forward({}).content)
+        mail_host.send_mail(owner.destination, [owner.alias], forward_message({}).content)
     assert sum(delivery.sender != "<>" for delivery in provider.deliveries) == 1
 
 
@@ -189,8 +195,8 @@ def test_notice_from_a_celery_worker_is_signed(mail_host, provider, owner, reque
     assert mail_host.verify_dkim(notice.content)
 
 
-def test_mail_host_keeps_no_address_or_subject(mail_host, owner, forward):
-    forward({"Subject": "Secret subject"})
+def test_mail_host_keeps_no_address_or_subject(mail_host, owner, forward_message):
+    forward_message({"Subject": "Secret subject"})
     mail_host.drain_queue()
     traces = [AUTHOR, owner.alias, owner.destination, "Secret subject"]
     assert mail_host.find_files_containing(traces) == []

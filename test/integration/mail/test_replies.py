@@ -8,8 +8,10 @@ def build_reply(owner, forwarded, headers=None, body=b"Thanks\r\n"):
     return build_message(reply_headers | (headers or {}), body)
 
 
-def test_reply_arrives_signed_and_without_the_destination(mail_host, provider, owner, forward):
-    forwarded = forward({})
+def test_reply_arrives_signed_and_without_the_destination(
+    mail_host, provider, owner, forward_message
+):
+    forwarded = forward_message({})
     reply = build_reply(owner, forwarded, {"Message-ID": "<1@inbox.example>"})
     mail_host.send_mail(owner.destination, forwarded.get_addresses("From"), reply)
     delivery = provider.wait_for_delivery(AUTHOR)
@@ -19,18 +21,20 @@ def test_reply_arrives_signed_and_without_the_destination(mail_host, provider, o
     assert b"Jane" not in delivery.content
 
 
-def test_reply_all_reaches_each_outsider(mail_host, provider, owner, forward):
-    outsiders = ["bob@sender.example", "list+a=b@sender.example"]
-    forwarded = forward({"Cc": ", ".join(outsiders)})
+def test_reply_all_reaches_each_external_recipient(mail_host, provider, owner, forward_message):
+    external_recipients = ["bob@sender.example", "list+a=b@sender.example"]
+    forwarded = forward_message({"Cc": ", ".join(external_recipients)})
     recipients = forwarded.get_addresses("From", "To", "Cc")
     reply = build_reply(owner, forwarded, {"Cc": ", ".join(recipients[1:])})
     mail_host.send_mail(owner.destination, recipients, reply)
-    for address in (AUTHOR, *outsiders):
+    for address in (AUTHOR, *external_recipients):
         assert provider.wait_for_delivery(address).sender == owner.alias
 
 
-def test_owner_is_told_why_a_revealing_reply_was_refused(mail_host, provider, owner, forward):
-    forwarded = forward({})
+def test_owner_is_told_why_a_revealing_reply_was_refused(
+    mail_host, provider, owner, forward_message
+):
+    forwarded = forward_message({})
     body = encode_base64_body(f"> To: {owner.destination}".encode())
     reply = build_reply(owner, forwarded, {"Content-Transfer-Encoding": "base64"}, body)
     mail_host.send_mail(owner.destination, forwarded.get_addresses("From"), reply)
@@ -40,7 +44,9 @@ def test_owner_is_told_why_a_revealing_reply_was_refused(mail_host, provider, ow
     assert provider.get_deliveries(AUTHOR) == []
 
 
-def test_forged_authentication_result_does_not_authorize_a_reply(mail_host, provider, stranger):
+def test_forged_authentication_result_does_not_authorize_a_reply(
+    mail_host, provider, external_host
+):
     # This domain's p=none lets a forgery through to the forwarder.
     destination = "jane@operator.example"
     alias = mail_host.create_alias(mail_host.register_subscriber(), destination)["alias"]
@@ -49,12 +55,12 @@ def test_forged_authentication_result_does_not_authorize_a_reply(mail_host, prov
     result = f"{ALIAS_DOMAIN}; dmarc=pass (p=none dis=none) header.from=operator.example"
     forgery = build_message({"Authentication-Results": result, "From": destination})
     with mail_host.expect_outcome("not_owner"):
-        mail_host.send_mail(destination, recipients, forgery, stranger)
+        mail_host.send_mail(destination, recipients, forgery, external_host)
     assert provider.get_deliveries(AUTHOR) == []
 
 
-def test_bounce_of_a_reply_reaches_the_owner(mail_host, provider, owner, forward):
-    forwarded = forward({"Reply-To": f"{CLOSED_PREFIX}@sender.example"})
+def test_bounce_of_a_reply_reaches_the_owner(mail_host, provider, owner, forward_message):
+    forwarded = forward_message({"Reply-To": f"{CLOSED_PREFIX}@sender.example"})
     recipients = forwarded.get_addresses("Reply-To")
     mail_host.send_mail(owner.destination, recipients, build_reply(owner, forwarded))
     assert b"no such user" in provider.wait_for_delivery(owner.destination, b"Undelivered").body

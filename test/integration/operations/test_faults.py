@@ -14,7 +14,7 @@ API_UNITS = ["duskway-api@8000", "duskway-api@8001"]
 
 
 @pytest.fixture(scope="module")
-def bystander(deployment):
+def unaffected_client(deployment):
     """A client of the second gateway, which no test touches."""
     client, device = deployment.add_client(), deployment.register_device()
     deployment.gateways[1].wait_for_credential(device.credential)
@@ -23,12 +23,12 @@ def bystander(deployment):
 
 
 @pytest.fixture
-def run_under_load(api, deployment, bystander):
+def run_under_load(api, deployment, unaffected_client):
     """Run a block under load, then assert what must hold after any fault."""
 
     @contextmanager
     def run_under_load():
-        tunnel_id = bystander.get_tunnel()["uniqueid"]
+        tunnel_id = unaffected_client.get_tunnel()["uniqueid"]
         with WriteLoad(api) as load:
             load.wait_for_successes()
             yield load
@@ -41,13 +41,13 @@ def run_under_load(api, deployment, bystander):
         for gateway in deployment.gateways:
             wait_for_usernames(gateway, usernames)
         wait_until(lambda: len(deployment.list_location_ids()) == 2, "both locations are listed")
-        assert bystander.get_tunnel()["uniqueid"] == tunnel_id
+        assert unaffected_client.get_tunnel()["uniqueid"] == tunnel_id
 
     return run_under_load
 
 
 @pytest.fixture
-def kill_services(api, deployment, bystander):
+def kill_services(api, deployment, unaffected_client):
     """Keep services of the API host dead during a block, in which tunnels must still work."""
 
     @contextmanager
@@ -56,7 +56,10 @@ def kill_services(api, deployment, bystander):
             api.services.processes[name].kill()
         try:
             yield
-            assert fetch_exit_address(bystander.host) == deployment.gateways[1].host.ipv4_address
+            assert (
+                fetch_exit_address(unaffected_client.host)
+                == deployment.gateways[1].host.ipv4_address
+            )
         finally:
             api.services.run_systemctl("start", *names)
 
@@ -71,12 +74,12 @@ def wait_for_usernames(gateway, usernames):
     )
 
 
-def test_second_api_process_serves_while_one_is_dead(run_under_load, kill_services):
+def test_second_api_process_serves_while_one_is_down(run_under_load, kill_services):
     with run_under_load() as load, kill_services(API_UNITS[0]):
         load.wait_for_successes()
 
 
-def test_api_answers_503_while_all_its_processes_are_dead(run_under_load, kill_services):
+def test_api_answers_503_while_all_its_processes_are_down(run_under_load, kill_services):
     with run_under_load() as load, kill_services(*API_UNITS):
         load.wait_for_refusals()
 
@@ -91,7 +94,7 @@ def test_api_and_jobs_recover_from_an_outage(
     wait_for_notice(api, create_alias(api, subscriber))
 
 
-def test_tunnel_continues_while_its_agent_is_dead(run_under_load, gateway, client, device):
+def test_tunnel_continues_while_its_agent_is_down(run_under_load, gateway, client, device):
     gateway.wait_for_credential(device.credential)
     assert client.connect(gateway.hostname, device.credential) is None
 
@@ -104,8 +107,8 @@ def test_tunnel_continues_while_its_agent_is_dead(run_under_load, gateway, clien
     assert exit_address == gateway.host.ipv4_address
 
 
-def test_restarted_gateway_accepts_a_credential_issued_while_it_was_dead(
-    run_under_load, deployment, gateway, client, bystander
+def test_restarted_gateway_accepts_a_credential_issued_while_it_was_down(
+    run_under_load, deployment, gateway, client, unaffected_client
 ):
     processes = [gateway.unbound, gateway.freeradius, gateway.strongswan, gateway.agent]
 
@@ -113,12 +116,12 @@ def test_restarted_gateway_accepts_a_credential_issued_while_it_was_dead(
         for process in processes:
             process.kill()
         device = deployment.register_device()
-        bystander_exit_address = fetch_exit_address(bystander.host)
+        unaffected_client_exit_address = fetch_exit_address(unaffected_client.host)
         for process in processes:
             process.start()
         gateway.wait_until_ready()
 
-    assert bystander_exit_address == deployment.gateways[1].host.ipv4_address
+    assert unaffected_client_exit_address == deployment.gateways[1].host.ipv4_address
     gateway.wait_for_credential(device.credential)
     assert client.connect(gateway.hostname, device.credential) is None
     assert fetch_exit_address(client.host) == gateway.host.ipv4_address
