@@ -8,6 +8,7 @@ from tests.aliases.helpers import DESTINATION, create_alias, set_enabled
 from tests.mail.samples import AUTHOR, build_message, encode_base64_body
 
 DMARC_PASS = "alias.example.com; dmarc=pass (p=reject dis=none) header.from=inbox.example"
+RELATED = {"Content-Type": 'multipart/related; boundary="b"'}
 
 
 @pytest.fixture
@@ -128,6 +129,24 @@ async def test_reply_that_quotes_the_destination_is_refused(send_reply, reverse_
     body = encode_base64_body(f"> To: {DESTINATION}".encode())
     with pytest.raises(SMTPDataError, match=r"550.*contains your real address"):
         await send_reply(reverse_aliases, {"Content-Transfer-Encoding": "base64"}, body)
+
+
+def build_inline_image_body(content_id):
+    return b"--b\r\nContent-ID: <%b>\r\n\r\nimage\r\n--b--\r\n" % content_id
+
+
+@pytest.mark.parametrize("content_id", [b"part1.x@Inbox.Example", b"part1.x@mail.inbox.example"])
+async def test_reply_with_the_destination_domain_in_a_content_id_is_refused(
+    send_reply, reverse_aliases, content_id
+):
+    with pytest.raises(SMTPDataError, match=r"550.*embedded picture"):
+        await send_reply(reverse_aliases, RELATED, build_inline_image_body(content_id))
+
+
+async def test_reply_with_a_neutral_content_id_is_relayed(send_reply, reverse_aliases):
+    body = build_inline_image_body(b"image001.png@01DA")
+
+    assert len(await send_reply(reverse_aliases, RELATED, body)) == 1
 
 
 @pytest.mark.parametrize("charset", ["utf-8", "koi8-r"])

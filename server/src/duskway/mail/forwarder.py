@@ -5,8 +5,8 @@ import asyncio
 from duskway.aliases.keyring import Keyring
 from duskway.mail import forward_headers
 from duskway.mail.directory import AliasRoute, BounceRoute, Directory, ReplyRoute, Route
-from duskway.mail.leak_detection import contains_address
-from duskway.mail.mailboxes import get_mailboxes
+from duskway.mail.leak_detection import contains_address, has_content_id_on_domain
+from duskway.mail.mailboxes import get_domain, get_mailboxes
 from duskway.mail.message import Message, serialize_message
 from duskway.mail.outcomes import Outcome
 from duskway.mail.ownership import get_owner_addresses, is_automatic, is_from_owner
@@ -117,6 +117,10 @@ class Forwarder:
             [route.correspondent, *correspondents.values()],
         ):
             return Outcome.REPLY_REVEALS_DESTINATION
+        if await asyncio.to_thread(
+            has_content_id_on_domain, message, get_domain(alias.destination)
+        ):
+            return Outcome.REPLY_REVEALS_DOMAIN
 
         # With the alias as return path, a bounce reaches the owner like any other mail.
         content = serialize_message(headers, message.body)

@@ -6,7 +6,7 @@ import re
 from collections.abc import Collection, Iterator
 
 from duskway.mail.message import Message
-from duskway.mail.mime_parts import decode_parts
+from duskway.mail.mime_parts import decode_parts, walk_parts
 
 # Searching in windows bounds the copies that decoding makes.
 WINDOW_SIZE = 1_000_000
@@ -41,6 +41,16 @@ def contains_address(
             if any(pattern.search(text) for pattern in patterns):
                 return True
     return False
+
+
+def has_content_id_on_domain(message: Message, domain: str) -> bool:
+    """Return whether a Content-ID ends in `domain`, as some mail programs' inline images do."""
+    suffixes = (f"@{domain}", f".{domain}")
+    return any(
+        content_id.strip("<> ").lower().endswith(suffixes)
+        for part, _ in walk_parts(message)
+        for content_id in part.get_values("content-id")
+    )
 
 
 def build_address_pattern(address: str) -> re.Pattern[str]:

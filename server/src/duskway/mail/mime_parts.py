@@ -17,10 +17,16 @@ ENCODED_WORD = re.compile(rb"=\?[^?\s]+\?([BbQq])\?([^?]*)\?=(?:\s+(?==\?))?")
 
 def decode_parts(message: Message) -> Iterator[bytes | memoryview]:
     """Yield the decoded headers and content of `message` and of every part nested in it."""
+    for part, content in walk_parts(message):
+        yield b"\n".join(decode_header_value(header.raw_value) for header in part.headers)
+        yield content
+
+
+def walk_parts(message: Message) -> Iterator[tuple[Message, bytes | memoryview]]:
+    """Yield `message` and each nested part with its decoded content, which a container lacks."""
     parts = [message]
     # The list grows while it is being iterated.
     for part in parts:
-        yield b"\n".join(decode_header_value(header.raw_value) for header in part.headers)
         structure = email.message.Message()
         for value in part.get_values("content-type"):
             structure["Content-Type"] = value
@@ -31,8 +37,9 @@ def decode_parts(message: Message) -> Iterator[bytes | memoryview]:
         elif structure.get_content_maintype() == "message":
             children = iter([content])
         else:
-            yield content
+            yield part, content
             continue
+        yield part, b""
         for child in children:
             parts.append(parse_message(child))
             if len(parts) > MAX_PART_COUNT:

@@ -40,6 +40,12 @@ class Outcome(Enum):
         "Remove the address from the subject, text, quotes, signature and attachments, "
         "and send again.",
     )
+    REPLY_REVEALS_DOMAIN = (
+        "reply_reveals_domain",
+        "550 5.7.1 Your reply was not sent because your mail program put the domain of your real "
+        "address into an embedded picture. Remove the picture, or add it as an attachment, "
+        "and send again.",
+    )
 
     def __init__(self, label: str, reply: str) -> None:
         self.label = label
