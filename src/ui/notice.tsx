@@ -21,6 +21,8 @@ export function Notice({ icon, tone, title, message, actions = [] }: NoticeProps
   useAnnouncement(title);
   const isNarrow = useIsNarrow();
   const isLargeText = useIsLargeText();
+  // These actions may wrap. Dividers show each line as a row, whose height is the touch target's.
+  const hasActionRows = actions.length > (isLargeText ? 1 : 2);
   return (
     <View style={[styles.notice, { borderColor: applyOpacity(colors[tone], 'outline') }]}>
       <View style={styles.header}>
@@ -29,16 +31,18 @@ export function Notice({ icon, tone, title, message, actions = [] }: NoticeProps
           {title}
         </Text>
       </View>
-      <View style={!isNarrow && !isLargeText && styles.indented}>
+      <View style={!isNarrow && !isLargeText && !hasActionRows && styles.indented}>
         {message !== undefined && (
           <Text variant="caption" tone="secondary">
             {message}
           </Text>
         )}
         {actions.length > 0 && (
-          <View style={styles.actions}>
+          <View style={[styles.actions, hasActionRows && styles.actionRows]}>
             {actions.map((action) => (
-              <TextButton key={action.label} align="start" {...action} />
+              <View key={action.label} style={[styles.action, hasActionRows && styles.divided]}>
+                <TextButton align="start" {...action} />
+              </View>
             ))}
           </View>
         )}
@@ -63,8 +67,11 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.lg,
+    marginEnd: -spacing.lg,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
+  actionRows: { marginTop: spacing.sm },
+  action: { flexShrink: 1, paddingEnd: spacing.lg },
+  divided: { flexGrow: 1, borderTopWidth: sizes.border, borderColor: colors.border },
 });

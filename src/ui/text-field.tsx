@@ -3,6 +3,7 @@ import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from './icon';
+import { useIsLargeText } from './layout';
 import { Text } from './text';
 import { colors, maxFontScales, radius, sizes, spacing, typography } from './theme';
 import { useAnnouncement } from './use-announcement';
@@ -18,6 +19,7 @@ type InputProps = TextInputProps & {
 /** A text box whose `label` is for screen readers only. */
 export function Input({ label, icon, isInvalid, trailing, style, onBlur, ...props }: InputProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   return (
     <View
       style={[
@@ -27,7 +29,7 @@ export function Input({ label, icon, isInvalid, trailing, style, onBlur, ...prop
         isInvalid && styles.invalid,
       ]}
     >
-      {icon && <Icon glyph={icon} size="sm" tone="muted" />}
+      {icon && !isLargeText && <Icon glyph={icon} size="sm" tone="muted" />}
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={maxFontScales.input}

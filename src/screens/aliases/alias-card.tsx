@@ -78,7 +78,9 @@ export function AliasCard({ alias }: { alias: Alias }) {
           <Icon glyph={Copy} size="sm" tone="secondary" />
         </Touchable>
         <View style={styles.footer}>
-          <Icon glyph={isEnabled ? CornerDownRight : Ban} size="xs" tone="muted" isDirectional />
+          {!isLargeText && (
+            <Icon glyph={isEnabled ? CornerDownRight : Ban} size="xs" tone="muted" isDirectional />
+          )}
           <Text variant="caption" tone="muted" style={styles.flexible}>
             {t(isEnabled ? 'card.forwardsTo' : 'card.disabled', { address: alias.destination })}
           </Text>

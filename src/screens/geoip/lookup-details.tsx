@@ -10,6 +10,7 @@ import { getCityName, getCountryName } from '../../i18n/place-names';
 import { useLanguage } from '../../i18n/use-language';
 import { Flag } from '../../ui/flag';
 import { Group } from '../../ui/group';
+import { useIsLargeText } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Row } from '../../ui/row';
 import { Skeleton, SkeletonRows } from '../../ui/skeleton';
@@ -53,6 +54,7 @@ export function VerifiedExitRow() {
 export function LookupDetails() {
   const { t } = useTranslation('geoip');
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
   const { result } = useGeoIp();
   if (!result) {
     return (
@@ -67,7 +69,7 @@ export function LookupDetails() {
   return (
     <Group title={t('visibleToWebsites')}>
       <Row
-        leading={<Flag countryCode={countryCode} size="md" />}
+        leading={!isLargeText && <Flag countryCode={countryCode} size="md" />}
         title={t('country')}
         value={isCountryKnown ? getCountryName(countryCode, language) : t('unknown')}
       />

@@ -34,6 +34,7 @@ export const PAYWALL_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-purchasing',
+    isScrolledToEnd: true,
     path,
     prepareBackend: (backend) => backend.stallRoute('POST /entitlement'),
     reach: subscribe,
@@ -41,6 +42,7 @@ export const PAYWALL_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-pending',
+    isScrolledToEnd: true,
     path,
     prepareDevice: ({ billing }) => (billing.purchaseOutcome = 'pending'),
     reach: subscribe,
@@ -48,6 +50,7 @@ export const PAYWALL_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-failed',
+    isScrolledToEnd: true,
     path,
     prepareDevice: ({ billing }) => (billing.purchaseOutcome = 'failed'),
     reach: subscribe,
@@ -55,6 +58,7 @@ export const PAYWALL_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-activation-delayed',
+    isScrolledToEnd: true,
     path,
     prepareBackend: (backend) => backend.failRoute('POST /entitlement'),
     reach: subscribe,
@@ -62,6 +66,7 @@ export const PAYWALL_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-receipt-refused',
+    isScrolledToEnd: true,
     path,
     prepareBackend: (backend) => backend.failRoute('POST /entitlement', 422, 'invalid_receipt'),
     reach: subscribe,
@@ -69,6 +74,7 @@ export const PAYWALL_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-expired',
+    isScrolledToEnd: true,
     path,
     prepareBackend: ({ api }) =>
       (api.handlers['POST /entitlement'] = api.handlers['GET /entitlement']),
@@ -77,6 +83,7 @@ export const PAYWALL_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-restore-failed',
+    isScrolledToEnd: true,
     path,
     prepareDevice: ({ billing }) => (billing.restore = () => Promise.reject(new Error())),
     reach: (app) => app.press('Restore'),
@@ -84,6 +91,7 @@ export const PAYWALL_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-nothing-to-restore',
+    isScrolledToEnd: true,
     path,
     reach: (app) => app.press('Restore'),
     expected: 'Nothing to restore',
@@ -96,6 +104,7 @@ export const PAYWALL_STATES: ScreenState[] = [
   },
   {
     name: 'paywall-lapse',
+    isScrolledToEnd: true,
     isSubscribed: true,
     preferences: { selectedServerId: 'fr-paris' },
     reach: renewAfterLapse,
