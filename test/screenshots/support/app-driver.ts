@@ -97,14 +97,15 @@ export class AppDriver {
     await expect(matches.filter({ visible: true }).first()).toBeVisible();
   }
 
-  scrollToEnd(): Promise<void> {
-    return this.page
+  async scrollToEnd(): Promise<void> {
+    await this.page
       .locator('div')
       .evaluateAll((elements) =>
         elements
           .filter((element) => getComputedStyle(element).overflowY === 'auto')
           .forEach((element) => (element.scrollTop = element.scrollHeight)),
       );
+    await this.waitUntilIdle();
   }
 
   async closeDialog(): Promise<void> {
